@@ -1,0 +1,104 @@
+import type { SqlConnection } from '@/types/repository.types';
+import { UserFacingError } from '@/utils/errors';
+
+import { runInTransaction } from './transaction';
+
+const SCHEMA_VERSION_1 = `
+  CREATE TABLE projects (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    site TEXT,
+    idPrefix TEXT NOT NULL,
+    nextSeq INTEGER NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  );
+
+  CREATE TABLE samples (
+    id TEXT PRIMARY KEY NOT NULL,
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    sampleId TEXT NOT NULL,
+    type TEXT NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    altitude REAL,
+    accuracyM REAL,
+    positionSource TEXT NOT NULL,
+    capturedAt TEXT NOT NULL,
+    capturedAtOffsetMinutes INTEGER NOT NULL,
+    description TEXT NOT NULL,
+    lithology TEXT,
+    colour TEXT,
+    moisture TEXT,
+    condition TEXT,
+    notes TEXT NOT NULL,
+    placeName TEXT,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    sampleIdKey TEXT NOT NULL,
+    searchKey TEXT NOT NULL
+  );
+  CREATE UNIQUE INDEX samplesBySampleId ON samples (projectId, sampleIdKey);
+  CREATE INDEX samplesByCaptureTime ON samples (projectId, capturedAt, id);
+
+  CREATE TABLE photos (
+    id TEXT PRIMARY KEY NOT NULL,
+    sampleId TEXT NOT NULL REFERENCES samples ON DELETE CASCADE,
+    fileUri TEXT NOT NULL,
+    sizeBytes INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    isPositionInherited INTEGER NOT NULL,
+    takenAt TEXT NOT NULL,
+    takenAtOffsetMinutes INTEGER NOT NULL,
+    caption TEXT,
+    widthPx INTEGER NOT NULL,
+    heightPx INTEGER NOT NULL,
+    sortIndex INTEGER NOT NULL
+  );
+  CREATE INDEX photosBySample ON photos (sampleId, sortIndex);
+
+  CREATE TABLE exportJobs (
+    id TEXT PRIMARY KEY NOT NULL,
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    format TEXT NOT NULL,
+    includePhotos INTEGER NOT NULL,
+    "from" TEXT,
+    "to" TEXT,
+    status TEXT NOT NULL,
+    fileUri TEXT,
+    error TEXT,
+    createdAt TEXT NOT NULL
+  );
+
+  CREATE TABLE settings (name TEXT PRIMARY KEY NOT NULL, json TEXT NOT NULL);
+`;
+
+/** The script at index n upgrades `user_version` n to n + 1. A released script is never edited. */
+export const MIGRATIONS: readonly string[] = [SCHEMA_VERSION_1];
+
+export class NewerDatabaseError extends UserFacingError {
+  constructor() {
+    super('Your samples were saved by a newer version of Lithopin. Update the app to open them.');
+  }
+}
+
+/** Configures the connection and applies the pending `migrations` in one transaction. */
+export async function prepareDatabase(
+  connection: SqlConnection,
+  migrations: readonly string[],
+): Promise<void> {
+  const [versionRow] = await connection.executeQuery<{ user_version: number }>('PRAGMA user_version', []);
+  const schemaVersion = versionRow?.user_version ?? 0;
+  if (schemaVersion > migrations.length) throw new NewerDatabaseError();
+
+  await connection.executeScript(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
+  );
+  if (schemaVersion === migrations.length) return;
+
+  await runInTransaction(connection, async () => {
+    for (const script of migrations.slice(schemaVersion)) await connection.executeScript(script);
+    await connection.executeScript(`PRAGMA user_version = ${migrations.length}`);
+  });
+}

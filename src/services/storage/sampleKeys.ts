@@ -1,0 +1,16 @@
+import { OBSERVATION_FIELDS, type Sample } from '@/types/sample.types';
+import { normalizeKey } from '@/utils/text';
+
+const SEARCHED_FIELDS = [
+  'sampleId',
+  'type',
+  'description',
+  ...OBSERVATION_FIELDS,
+  'notes',
+  'placeName',
+] as const;
+
+/** The text that a search runs against. Fields are on separate lines, so that no match spans two. */
+export function buildSearchKey(sample: Sample): string {
+  return normalizeKey(SEARCHED_FIELDS.map((field) => sample[field] ?? '').join('\n'));
+}

@@ -1,0 +1,141 @@
+import type { ProjectSummary } from '@/types/project.types';
+import type {
+  SampleFilter,
+  SqlConnection,
+  SqlValue,
+  SurveyRecords,
+  SurveyRepository,
+  TableName,
+} from '@/types/repository.types';
+import type { SampleLogEntry } from '@/types/sample.types';
+import { createTaskQueue } from '@/utils/taskQueue';
+import { normalizeKey } from '@/utils/text';
+
+import { MIGRATIONS, prepareDatabase } from './migrations';
+import { decodeRows, getSelectList, type SqlRow } from './tables';
+import { writeChanges } from './writeChanges';
+
+const PROJECT_COUNT_COLUMNS = `,
+  (SELECT count(*) FROM samples WHERE projectId = projects.id) AS sampleCount,
+  (SELECT count(*) FROM samples JOIN photos ON photos.sampleId = samples.id
+    WHERE projectId = projects.id) AS photoCount`;
+
+const SAMPLE_PHOTO_COLUMNS = `,
+  (SELECT count(*) FROM photos WHERE photos.sampleId = samples.id) AS photoCount,
+  (SELECT fileUri FROM photos WHERE photos.sampleId = samples.id ORDER BY sortIndex LIMIT 1) AS coverFileUri`;
+
+function buildSampleCondition(filter: SampleFilter): { condition: string; parameters: SqlValue[] } {
+  const terms: [string, ...SqlValue[]][] = [['projectId = ?', filter.projectId]];
+  // instr has no wildcards, so "%" and "_" match literally.
+  if (filter.searchText) terms.push(['instr(searchKey, ?) > 0', normalizeKey(filter.searchText)]);
+  if (filter.capturedBetween) terms.push(['capturedAt >= ? AND capturedAt < ?', ...filter.capturedBetween]);
+  return {
+    condition: terms.map(([sql]) => sql).join(' AND '),
+    parameters: terms.flatMap(([, ...values]) => values),
+  };
+}
+
+/** All access goes through one connection and one queue, so that no query joins another's transaction. */
+export function createSqlRepository(
+  openConnection: () => Promise<SqlConnection>,
+  migrations: readonly string[] = MIGRATIONS,
+): SurveyRepository {
+  const enqueue = createTaskQueue();
+  let connection: SqlConnection | null = null;
+
+  function getConnection(): SqlConnection {
+    if (!connection) throw new Error('SurveyRepository.open() must resolve before any other call');
+    return connection;
+  }
+
+  function queryRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
+    return enqueue(() => getConnection().executeQuery<Row>(sql, parameters));
+  }
+
+  async function selectRecords<Table extends TableName, Row = SurveyRecords[Table]>(
+    table: Table,
+    clauses: string,
+    parameters: SqlValue[],
+    extraColumns = '',
+  ): Promise<Row[]> {
+    const sql = `SELECT ${getSelectList(table)}${extraColumns} FROM ${table} ${clauses}`;
+    return decodeRows<Row>(table, await queryRows<SqlRow>(sql, parameters));
+  }
+
+  async function getFirst<Row>(rows: Promise<Row[]>): Promise<Row | null> {
+    return (await rows)[0] ?? null;
+  }
+
+  function selectSummaries(clauses: string, parameters: SqlValue[]): Promise<ProjectSummary[]> {
+    return selectRecords('projects', clauses, parameters, PROJECT_COUNT_COLUMNS);
+  }
+
+  return {
+    open: () =>
+      enqueue(async () => {
+        if (connection) return;
+        const newConnection = await openConnection();
+        try {
+          await prepareDatabase(newConnection, migrations);
+        } catch (error) {
+          await newConnection.close();
+          throw error;
+        }
+        connection = newConnection;
+      }),
+
+    applyChanges: (changes) => enqueue(() => writeChanges(getConnection(), changes)),
+
+    getRecord: (table, id) => getFirst(selectRecords(table, 'WHERE id = ?', [id])),
+
+    async getSettings() {
+      const rows = await queryRows<{ name: string; json: string }>('SELECT name, json FROM settings');
+      return Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)]));
+    },
+
+    listProjectSummaries: () => selectSummaries('ORDER BY updatedAt DESC', []),
+
+    getProjectSummary: (projectId) => getFirst(selectSummaries('WHERE id = ?', [projectId])),
+
+    listSamples: (projectId) =>
+      selectRecords('samples', 'WHERE projectId = ? ORDER BY capturedAt, id', [projectId]),
+
+    listSampleLog(query) {
+      const { condition, parameters } = buildSampleCondition(query);
+      return selectRecords<'samples', SampleLogEntry>(
+        'samples',
+        `WHERE ${condition} ORDER BY capturedAt DESC, id DESC LIMIT ? OFFSET ?`,
+        [...parameters, query.limit, query.offset],
+        SAMPLE_PHOTO_COLUMNS,
+      );
+    },
+
+    async countSamples(filter) {
+      const { condition, parameters } = buildSampleCondition(filter);
+      const sql = `SELECT count(*) AS sampleCount FROM samples WHERE ${condition}`;
+      const [row] = await queryRows<{ sampleCount: number }>(sql, parameters);
+      return row?.sampleCount ?? 0;
+    },
+
+    findSampleBySampleId: (projectId, sampleId) =>
+      getFirst(
+        selectRecords('samples', 'WHERE projectId = ? AND sampleIdKey = ?', [
+          projectId,
+          normalizeKey(sampleId),
+        ]),
+      ),
+
+    listSamplePhotos: (sampleUuid) =>
+      selectRecords('photos', 'WHERE sampleId = ? ORDER BY sortIndex', [sampleUuid]),
+
+    listProjectPhotos: (projectId) =>
+      selectRecords(
+        'photos',
+        'JOIN samples ON samples.id = photos.sampleId WHERE projectId = ? ORDER BY sortIndex',
+        [projectId],
+      ),
+
+    listExportJobs: (projectId) =>
+      selectRecords('exportJobs', 'WHERE projectId = ? ORDER BY createdAt DESC', [projectId]),
+  };
+}

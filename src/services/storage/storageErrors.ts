@@ -1,0 +1,28 @@
+import type { FileStorage } from '@/types/fileStorage.types';
+import { UserFacingError, getErrorMessage } from '@/utils/errors';
+
+// The file system has no disk-full error code, so a failure with less than this free counts as one.
+const FULL_STORAGE_THRESHOLD_BYTES = 20_000_000;
+
+export class StorageFullError extends UserFacingError {
+  constructor(options?: ErrorOptions) {
+    super('Storage is full. Free up space on this phone, then try again.', options);
+  }
+}
+
+/** Runs `operation`, and converts a failure that a full disk explains into a StorageFullError. */
+export async function detectFullStorage<Result>(
+  fileStorage: FileStorage,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await operation();
+  } catch (error) {
+    if (error instanceof UserFacingError) throw error;
+    const isSqliteFull = getErrorMessage(error).includes('database or disk is full');
+    if (isSqliteFull || (await fileStorage.getFreeBytes()) < FULL_STORAGE_THRESHOLD_BYTES) {
+      throw new StorageFullError({ cause: error });
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,134 @@
+import type { SqlValue, SurveyRecords, TableName } from '@/types/repository.types';
+import { normalizeKey } from '@/utils/text';
+
+import { buildSearchKey } from './sampleKeys';
+
+/** `boolean` is stored as 0 or 1; `scalar` as it is. */
+type ColumnKind = 'scalar' | 'boolean';
+
+interface TableDefinition<Row> {
+  /** Every field of the record. A column has its field's name. */
+  columns: Record<keyof Row, ColumnKind>;
+  /** Index columns, which are computed on every write and never read back. */
+  derivedColumns?: Record<string, (record: Row) => SqlValue>;
+}
+
+/** Parents precede their children, which is the order that inserts need. */
+const TABLES: { [Table in TableName]: TableDefinition<SurveyRecords[Table]> } = {
+  projects: {
+    columns: {
+      id: 'scalar',
+      name: 'scalar',
+      site: 'scalar',
+      idPrefix: 'scalar',
+      nextSeq: 'scalar',
+      createdAt: 'scalar',
+      updatedAt: 'scalar',
+    },
+  },
+  samples: {
+    columns: {
+      id: 'scalar',
+      projectId: 'scalar',
+      sampleId: 'scalar',
+      type: 'scalar',
+      lat: 'scalar',
+      lon: 'scalar',
+      altitude: 'scalar',
+      accuracyM: 'scalar',
+      positionSource: 'scalar',
+      capturedAt: 'scalar',
+      capturedAtOffsetMinutes: 'scalar',
+      description: 'scalar',
+      lithology: 'scalar',
+      colour: 'scalar',
+      moisture: 'scalar',
+      condition: 'scalar',
+      notes: 'scalar',
+      placeName: 'scalar',
+      createdAt: 'scalar',
+      updatedAt: 'scalar',
+    },
+    derivedColumns: {
+      sampleIdKey: (sample) => normalizeKey(sample.sampleId),
+      searchKey: buildSearchKey,
+    },
+  },
+  photos: {
+    columns: {
+      id: 'scalar',
+      sampleId: 'scalar',
+      fileUri: 'scalar',
+      sizeBytes: 'scalar',
+      lat: 'scalar',
+      lon: 'scalar',
+      isPositionInherited: 'boolean',
+      takenAt: 'scalar',
+      takenAtOffsetMinutes: 'scalar',
+      caption: 'scalar',
+      widthPx: 'scalar',
+      heightPx: 'scalar',
+      sortIndex: 'scalar',
+    },
+  },
+  exportJobs: {
+    columns: {
+      id: 'scalar',
+      projectId: 'scalar',
+      format: 'scalar',
+      includePhotos: 'boolean',
+      from: 'scalar',
+      to: 'scalar',
+      status: 'scalar',
+      fileUri: 'scalar',
+      error: 'scalar',
+      createdAt: 'scalar',
+    },
+  },
+};
+
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+
+export type SqlRow = Record<string, SqlValue>;
+
+function listColumns(table: TableName): [string, ColumnKind][] {
+  return Object.entries(TABLES[table].columns);
+}
+
+/** The SELECT list of a table's record fields. */
+export function getSelectList(table: TableName): string {
+  return listColumns(table)
+    .map(([column]) => `${table}."${column}"`)
+    .join(', ');
+}
+
+/** The columns that `encodeRecords` fills, in the same order. */
+export function getWrittenColumns(table: TableName): string[] {
+  return Object.keys({ ...TABLES[table].columns, ...TABLES[table].derivedColumns });
+}
+
+/** The parameters of a multi-row INSERT. */
+export function encodeRecords<Table extends TableName>(
+  table: Table,
+  records: SurveyRecords[Table][],
+): SqlValue[] {
+  const columns = listColumns(table);
+  const deriveFunctions = Object.values(TABLES[table].derivedColumns ?? {});
+  const parameters: SqlValue[] = [];
+  for (const record of records) {
+    for (const [column, kind] of columns) {
+      const value = record[column as keyof typeof record];
+      parameters.push(kind === 'boolean' ? Number(value) : (value as SqlValue));
+    }
+    for (const deriveValue of deriveFunctions) parameters.push(deriveValue(record));
+  }
+  return parameters;
+}
+
+/** Converts the rows in place, which avoids a copy of every record on large reads. */
+export function decodeRows<Row>(table: TableName, rows: Record<string, unknown>[]): Row[] {
+  for (const [column, kind] of listColumns(table)) {
+    if (kind === 'boolean') for (const row of rows) row[column] = row[column] === 1;
+  }
+  return rows as Row[];
+}

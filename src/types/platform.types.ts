@@ -1,0 +1,97 @@
+import type { ComponentType } from 'react';
+
+import type { FileStorage } from './fileStorage.types';
+import type { Coordinates } from './geo.types';
+import type { LocationPermission, PositionReading } from './location.types';
+import type { ImageSize, PhotoPickResult } from './photo.types';
+import type { SurveyRepository } from './repository.types';
+
+export type Unsubscribe = () => void;
+
+export interface GeolocationClient {
+  getPermission(): Promise<LocationPermission>;
+  /** Shows the system prompt for foreground location. */
+  requestPermission(): Promise<LocationPermission>;
+  isServiceEnabled(): Promise<boolean>;
+  /** Emits about once a second. No reading follows an error; the caller starts a new watch. */
+  watchPosition(
+    onReading: (reading: PositionReading) => void,
+    onError: (error: Error) => void,
+  ): Promise<Unsubscribe>;
+}
+
+export interface PhotoPicker {
+  takePhoto(): Promise<PhotoPickResult>;
+  /** Some system pickers ignore `selectionLimit` and return more photos. */
+  choosePhotos(selectionLimit: number): Promise<PhotoPickResult>;
+}
+
+export interface TranscodeRequest {
+  /** A picker's URI, or `FileStorage.resolveUri` of a stored file. The source is left in place. */
+  sourceUri: string;
+  outputPath: string;
+  /** Null keeps the full size. A smaller image is never enlarged. */
+  maxEdgePx: number | null;
+  /** JPEG quality from 0 to 1. */
+  quality: number;
+}
+
+export interface ImageProcessor {
+  /** Writes an upright JPEG with no EXIF segment and returns its size. */
+  transcodeToJpeg(request: TranscodeRequest): Promise<ImageSize>;
+}
+
+export interface PdfPageLayout {
+  widthPt: number;
+  heightPt: number;
+  /** The HTML declares the same margin in its `@page` rule, which Android reads and iOS ignores. */
+  marginPt: number;
+}
+
+export interface PdfRenderer {
+  /** The caller runs one render at a time, under a timeout. */
+  renderPdf(html: string, pageLayout: PdfPageLayout, outputPath: string): Promise<void>;
+}
+
+export interface FileSharer {
+  /** Resolves alike whether the user sent the file or closed the sheet. */
+  shareFile(path: string, mimeType: string): Promise<void>;
+}
+
+export interface ReverseGeocoder {
+  lookUpPlaceName(coordinates: Coordinates): Promise<string | null>;
+}
+
+export type HapticKind = 'success' | 'error';
+
+export interface DeviceControls {
+  appVersion: string;
+  /** ISO 3166-1 alpha-2 code of the device's region. */
+  regionCode: string | null;
+  generateUuid(): string;
+  playHaptic(kind: HapticKind): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
+
+/** Mounted only while a date is being chosen. Dates are YYYY-MM-DD. */
+export interface DatePickerProps {
+  title: string;
+  value: string;
+  onConfirm: (value: string) => void;
+  onDismiss: () => void;
+}
+
+/** Everything that differs between the phone, the preview and the tests. */
+export interface PlatformServices {
+  repository: SurveyRepository;
+  fileStorage: FileStorage;
+  geolocation: GeolocationClient;
+  photoPicker: PhotoPicker;
+  imageProcessor: ImageProcessor;
+  pdfRenderer: PdfRenderer;
+  fileSharer: FileSharer;
+  /** Null where no place-name provider exists. */
+  reverseGeocoder: ReverseGeocoder | null;
+  device: DeviceControls;
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,16 @@
+export interface Project {
+  id: string;
+  name: string;
+  site: string | null;
+  idPrefix: string;
+  /** The first number that the sample ID suggestion tries. */
+  nextSeq: number;
+  createdAt: string;
+  /** The last change to the project or to any of its samples. */
+  updatedAt: string;
+}
+
+export interface ProjectSummary extends Project {
+  sampleCount: number;
+  photoCount: number;
+}

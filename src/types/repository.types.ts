@@ -1,0 +1,71 @@
+import type { ExportJob } from './export.types';
+import type { Photo } from './photo.types';
+import type { Project, ProjectSummary } from './project.types';
+import type { Sample, SampleLogEntry } from './sample.types';
+import type { Settings } from './settings.types';
+
+/** The record type of each table. */
+export interface SurveyRecords {
+  projects: Project;
+  samples: Sample;
+  photos: Photo;
+  exportJobs: ExportJob;
+}
+
+export type TableName = keyof SurveyRecords;
+
+/** One transaction. Removals run first and cascade to child records; `save` inserts or updates by `id`. */
+export interface SurveyChanges {
+  remove?: { [Table in TableName]?: string[] };
+  save?: { [Table in TableName]?: SurveyRecords[Table][] };
+  settings?: Partial<Settings>;
+}
+
+export interface SampleFilter {
+  projectId: string;
+  /** Literal, case-insensitive match against the ID and every text field. */
+  searchText?: string;
+  /** Inclusive lower and exclusive upper bound of `capturedAt`. */
+  capturedBetween?: [string, string];
+}
+
+export interface SampleLogQuery extends SampleFilter {
+  offset: number;
+  limit: number;
+}
+
+export interface SurveyRepository {
+  /** Opens and migrates the database. May be called again after a failure. */
+  open(): Promise<void>;
+  applyChanges(changes: SurveyChanges): Promise<void>;
+  getRecord<Table extends TableName>(table: Table, id: string): Promise<SurveyRecords[Table] | null>;
+  /** Only the settings that the user has changed. */
+  getSettings(): Promise<Partial<Settings>>;
+  /** Most recently edited first. */
+  listProjectSummaries(): Promise<ProjectSummary[]>;
+  getProjectSummary(projectId: string): Promise<ProjectSummary | null>;
+  /** Oldest capture first. */
+  listSamples(projectId: string): Promise<Sample[]>;
+  /** Newest capture first. */
+  listSampleLog(query: SampleLogQuery): Promise<SampleLogEntry[]>;
+  countSamples(filter: SampleFilter): Promise<number>;
+  /** Compares IDs by `normalizeKey`. */
+  findSampleBySampleId(projectId: string, sampleId: string): Promise<Sample | null>;
+  /** In `sortIndex` order. */
+  listSamplePhotos(sampleUuid: string): Promise<Photo[]>;
+  /** In `sortIndex` order within each sample. */
+  listProjectPhotos(projectId: string): Promise<Photo[]>;
+  /** Newest first. */
+  listExportJobs(projectId: string): Promise<ExportJob[]>;
+}
+
+export type SqlValue = string | number | null;
+
+/** One open SQLite connection. */
+export interface SqlConnection {
+  /** Runs one or more statements that take no parameters. */
+  executeScript(sql: string): Promise<void>;
+  /** Runs one statement with positional parameters and returns its rows. */
+  executeQuery<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}

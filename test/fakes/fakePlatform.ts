@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+import { createFakeImageProcessor } from './fakeImageProcessor';
+import { createMemoryFileStorage } from './memoryFileStorage';
+import { createMemoryRepository } from './memoryRepository';
+import { createScriptedGeolocation } from './scriptedGeolocation';
+
+export function createFakePlatform(overrides = {}) {
+  const fileStorage = createMemoryFileStorage();
+  const pickOnePhoto = async () => ({
+    status: 'picked',
+    photos: [{ uri: 'file:///cache/1.heic', exif: null }],
+  });
+  return {
+    repository: createMemoryRepository(),
+    fileStorage,
+    geolocation: createScriptedGeolocation(),
+    photoPicker: { takePhoto: jest.fn(pickOnePhoto), choosePhotos: jest.fn(pickOnePhoto) },
+    imageProcessor: createFakeImageProcessor(fileStorage),
+    pdfRenderer: {
+      // The output is the HTML itself, so that tests can read what was sent to the printer.
+      renderPdf: jest.fn(async (html, _pageLayout, outputPath) => {
+        const writer = await fileStorage.openWriter(outputPath);
+        await writer.write(Buffer.from(html));
+        await writer.close();
+      }),
+    },
+    fileSharer: { shareFile: jest.fn(async () => {}) },
+    reverseGeocoder: null,
+    device: {
+      appVersion: '1.0.0',
+      regionCode: 'AU',
+      generateUuid: () => randomUUID(),
+      playHaptic: jest.fn(async () => {}),
+      openSystemSettings: jest.fn(async () => {}),
+    },
+    DatePicker: jest.fn(() => null),
+    ...overrides,
+  };
+}

@@ -1,0 +1,96 @@
+import { buildSearchKey } from '@/services/storage/sampleKeys';
+import { TABLE_NAMES } from '@/services/storage/tables';
+import type { SurveyRepository } from '@/types/repository.types';
+import { normalizeKey } from '@/utils/text';
+
+const FOREIGN_KEYS = [
+  { table: 'samples', column: 'projectId', parentTable: 'projects' },
+  { table: 'photos', column: 'sampleId', parentTable: 'samples' },
+  { table: 'exportJobs', column: 'projectId', parentTable: 'projects' },
+];
+
+function sortBy(records, getKey) {
+  return [...records].sort((a, b) => Number(getKey(a) > getKey(b)) - Number(getKey(a) < getKey(b)));
+}
+
+function listOrphans(tables, { table, column, parentTable }) {
+  return [...tables[table].values()].filter((record) => !tables[parentTable].has(record[column]));
+}
+
+function checkConstraints(tables) {
+  if (FOREIGN_KEYS.some((foreignKey) => listOrphans(tables, foreignKey).length > 0)) {
+    throw new Error('FOREIGN KEY constraint failed');
+  }
+  const keys = [...tables.samples.values()].map((sample) => sample.projectId + normalizeKey(sample.sampleId));
+  if (new Set(keys).size !== keys.length) throw new Error('UNIQUE constraint failed');
+}
+
+export function createMemoryRepository(): SurveyRepository {
+  let tables = Object.fromEntries(TABLE_NAMES.map((table) => [table, new Map()]));
+  let settings = {};
+
+  const listAll = (table) => [...tables[table].values()].map((record) => ({ ...record }));
+  const listInProject = (table, projectId) =>
+    listAll(table).filter((record) => record.projectId === projectId);
+  const listPhotos = (isIncluded) => sortBy(listAll('photos').filter(isIncluded), (photo) => photo.sortIndex);
+  const listSamplePhotos = (sampleUuid) => listPhotos((photo) => photo.sampleId === sampleUuid);
+  const listProjectPhotos = (projectId) =>
+    listPhotos((photo) => tables.samples.get(photo.sampleId).projectId === projectId);
+
+  const filterSamples = ({ projectId, searchText = '', capturedBetween: [from, before] = ['0', '9'] }) =>
+    sortBy(listInProject('samples', projectId), (sample) => sample.capturedAt + sample.id)
+      .filter((sample) => buildSearchKey(sample).includes(normalizeKey(searchText)))
+      .filter((sample) => sample.capturedAt >= from && sample.capturedAt < before);
+
+  const listSummaries = () =>
+    sortBy(listAll('projects'), (project) => project.updatedAt)
+      .reverse()
+      .map((project) => ({
+        ...project,
+        sampleCount: listInProject('samples', project.id).length,
+        photoCount: listProjectPhotos(project.id).length,
+      }));
+
+  return {
+    open: async () => {},
+
+    async applyChanges(changes) {
+      const nextTables = Object.fromEntries(TABLE_NAMES.map((table) => [table, new Map(tables[table])]));
+      for (const table of TABLE_NAMES) changes.remove?.[table]?.forEach((id) => nextTables[table].delete(id));
+      for (const foreignKey of FOREIGN_KEYS) {
+        listOrphans(nextTables, foreignKey).forEach(({ id }) => nextTables[foreignKey.table].delete(id));
+      }
+      for (const table of TABLE_NAMES) {
+        changes.save?.[table]?.forEach((record) => nextTables[table].set(record.id, { ...record }));
+      }
+      checkConstraints(nextTables);
+      tables = nextTables;
+      settings = { ...settings, ...changes.settings };
+    },
+
+    getRecord: async (table, id) => (tables[table].has(id) ? { ...tables[table].get(id) } : null),
+    getSettings: async () => settings,
+    listProjectSummaries: async () => listSummaries(),
+    getProjectSummary: async (projectId) => listSummaries().find(({ id }) => id === projectId) ?? null,
+    listSamples: async (projectId) => filterSamples({ projectId }),
+
+    listSampleLog: async (query) =>
+      filterSamples(query)
+        .reverse()
+        .slice(query.offset, query.offset + query.limit)
+        .map((sample) => {
+          const photos = listSamplePhotos(sample.id);
+          return { ...sample, photoCount: photos.length, coverFileUri: photos[0]?.fileUri ?? null };
+        }),
+
+    countSamples: async (filter) => filterSamples(filter).length,
+    findSampleBySampleId: async (projectId, sampleId) =>
+      listInProject('samples', projectId).find(
+        (sample) => normalizeKey(sample.sampleId) === normalizeKey(sampleId),
+      ) ?? null,
+    listSamplePhotos: async (sampleUuid) => listSamplePhotos(sampleUuid),
+    listProjectPhotos: async (projectId) => listProjectPhotos(projectId),
+    listExportJobs: async (projectId) =>
+      sortBy(listInProject('exportJobs', projectId), (job) => job.createdAt).reverse(),
+  };
+}
