@@ -1,0 +1,59 @@
+import type { FileStorage, FileWriter, StoredFile } from '@/types/fileStorage.types';
+
+import { getScenario } from '../scenario';
+import type { BlobStore } from './blobStore';
+
+// Fails to decode as an image, like the URI of a missing file on a phone.
+const MISSING_FILE_URI = 'data:,';
+
+function assertFreeSpace(path: string): void {
+  if (getScenario('storage') === 'full') throw new Error(`ENOSPC: no space left on device: ${path}`);
+}
+
+export function createFileStorage(blobStore: BlobStore): FileStorage {
+  function listFiles(directoryPath: string): StoredFile[] {
+    return blobStore
+      .listRecords()
+      .filter(({ path }) => path.startsWith(`${directoryPath}/`))
+      .map(({ path, blob, modifiedAtMs }) => ({ path, sizeBytes: blob.size, modifiedAtMs }));
+  }
+
+  return {
+    resolveUri: (path) => (blobStore.findBlob(path) ? blobStore.getObjectUrl(path) : MISSING_FILE_URI),
+    getFileSize: async (path) => blobStore.findBlob(path)?.size ?? null,
+    readFile: async (path) => new Uint8Array(await blobStore.getBlob(path).arrayBuffer()),
+
+    async openWriter(path): Promise<FileWriter> {
+      const chunks: BlobPart[] = [];
+      return {
+        async write(bytes) {
+          assertFreeSpace(path);
+          chunks.push(new Uint8Array(bytes));
+        },
+        close: () => blobStore.putBlobs({ [path]: new Blob(chunks) }),
+      };
+    },
+
+    async moveFile(sourcePath, targetPath) {
+      await blobStore.putBlobs({ [targetPath]: blobStore.getBlob(sourcePath) });
+      await blobStore.deleteBlobs([sourcePath]);
+    },
+
+    deleteFile: (path) => blobStore.deleteBlobs([path]),
+    deleteDirectory: (directoryPath) =>
+      blobStore.deleteBlobs(listFiles(directoryPath).map(({ path }) => path)),
+    listFiles: async (directoryPath) => listFiles(directoryPath),
+
+    async getFreeBytes() {
+      if (getScenario('storage') === 'full') return 0;
+      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
+  };
+}
+
+export async function writeBlob(fileStorage: FileStorage, path: string, blob: Blob): Promise<void> {
+  const writer = await fileStorage.openWriter(path);
+  await writer.write(new Uint8Array(await blob.arrayBuffer()));
+  await writer.close();
+}

@@ -1,0 +1,41 @@
+import type { PickedPhoto } from '@/types/photo.types';
+import type { PhotoPicker } from '@/types/platform.types';
+
+import { renderTexture } from '../demo/texture';
+import { getScenario } from '../scenario';
+import { readExifTags } from './exifTags';
+
+const CAMERA_IMAGE_SIZE = { widthPx: 4000, heightPx: 3000 };
+
+let capturedPhotoCount = 0;
+
+/** Resolves with no files when the user cancels. */
+function chooseImageFiles(isMultiple: boolean): Promise<File[]> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = 'image/*';
+    input.multiple = isMultiple;
+    input.onchange = () => resolve(Array.from(input.files ?? []));
+    input.oncancel = () => resolve([]);
+    input.click();
+  });
+}
+
+async function toPickedPhoto(file: File): Promise<PickedPhoto> {
+  return { uri: URL.createObjectURL(file), exif: await readExifTags(file) };
+}
+
+export const photoPicker: PhotoPicker = {
+  async takePhoto() {
+    if (getScenario('camera') === 'denied') return { status: 'denied' };
+    const jpeg = await renderTexture(capturedPhotoCount++, CAMERA_IMAGE_SIZE);
+    return { status: 'picked', photos: [{ uri: URL.createObjectURL(jpeg), exif: null }] };
+  },
+
+  async choosePhotos(selectionLimit) {
+    const files = await chooseImageFiles(selectionLimit > 1);
+    if (files.length === 0) return { status: 'cancelled' };
+    return { status: 'picked', photos: await Promise.all(files.map(toPickedPhoto)) };
+  },
+};

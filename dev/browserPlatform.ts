@@ -1,0 +1,30 @@
+import type { PlatformServices } from '@/types/platform.types';
+
+import { openBlobStore } from './adapters/blobStore';
+import { BrowserDatePicker } from './adapters/BrowserDatePicker';
+import { deviceControls } from './adapters/deviceControls';
+import { createFileSharer } from './adapters/fileSharer';
+import { createFileStorage } from './adapters/fileStorage';
+import { geolocation } from './adapters/geolocation';
+import { createImageProcessor } from './adapters/imageProcessor';
+import { createPdfRenderer } from './adapters/pdfRenderer';
+import { photoPicker } from './adapters/photoPicker';
+import { createRepository } from './adapters/repository';
+import { reverseGeocoder } from './adapters/reverseGeocoder';
+
+export async function createBrowserPlatform(): Promise<PlatformServices> {
+  const blobStore = await openBlobStore();
+  const fileStorage = createFileStorage(blobStore);
+  return {
+    repository: createRepository(blobStore),
+    fileStorage,
+    geolocation,
+    photoPicker,
+    imageProcessor: createImageProcessor(fileStorage),
+    pdfRenderer: createPdfRenderer(fileStorage),
+    fileSharer: createFileSharer(blobStore),
+    reverseGeocoder,
+    device: deviceControls,
+    DatePicker: BrowserDatePicker,
+  };
+}
