@@ -1,0 +1,57 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileStorage, StoredFile } from '@/types/fileStorage.types';
+
+import { getDocumentUri, moveToDocumentPath } from './documentPaths';
+
+// Paths are built from entry names, because a listed URI is percent-encoded.
+function listFilesRecursively(directory: Directory, directoryPath: string): StoredFile[] {
+  return directory.list().flatMap((entry) => {
+    const path = `${directoryPath}/${entry.name}`;
+    if (entry instanceof Directory) return listFilesRecursively(entry, path);
+    const modifiedAtMs = entry.lastModified;
+    if (modifiedAtMs === null) throw new Error(`Cannot read lastModified of path "${path}"`);
+    return [{ path, sizeBytes: entry.size, modifiedAtMs }];
+  });
+}
+
+export const fileStorage: FileStorage = {
+  resolveUri: getDocumentUri,
+
+  async getFileSize(path) {
+    const file = new File(getDocumentUri(path));
+    return file.exists ? file.size : null;
+  },
+
+  readFile: async (path) => new File(getDocumentUri(path)).bytes(),
+
+  async openWriter(path) {
+    const file = new File(getDocumentUri(path));
+    // iOS cannot open a file that does not exist.
+    file.create({ intermediates: true, overwrite: true });
+    const handle = file.open(FileMode.Truncate);
+    return {
+      write: async (bytes) => handle.writeBytes(bytes),
+      close: async () => handle.close(),
+    };
+  },
+
+  moveFile: async (sourcePath, targetPath) => moveToDocumentPath(getDocumentUri(sourcePath), targetPath),
+
+  async deleteFile(path) {
+    const file = new File(getDocumentUri(path));
+    if (file.exists) file.delete();
+  },
+
+  async deleteDirectory(path) {
+    const directory = new Directory(getDocumentUri(path));
+    if (directory.exists) directory.delete();
+  },
+
+  async listFiles(directoryPath) {
+    const directory = new Directory(getDocumentUri(directoryPath));
+    return directory.exists ? listFilesRecursively(directory, directoryPath) : [];
+  },
+
+  getFreeBytes: async () => Paths.availableDiskSpace,
+};

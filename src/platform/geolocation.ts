@@ -1,0 +1,51 @@
+import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+
+import type { LocationPermission, PositionReading } from '@/types/location.types';
+import type { GeolocationClient } from '@/types/platform.types';
+
+const WATCH_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  // Android's default distance filter would give a sample the position of the previous one.
+  distanceInterval: 0,
+  timeInterval: 1000,
+  // Android's dialog asks for network location, and declining it rejects the watch.
+  mayShowUserSettingsDialog: false,
+};
+
+function toLocationPermission(response: Location.LocationPermissionResponse): LocationPermission {
+  if (response.status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
+  if (response.status === Location.PermissionStatus.DENIED) return 'denied';
+  const isApproximate = response.android?.accuracy === 'coarse' || response.ios?.accuracy === 'reduced';
+  return isApproximate ? 'approximate' : 'granted';
+}
+
+function toPositionReading({ coords, timestamp }: Location.LocationObject): PositionReading {
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: coords.accuracy,
+    altitudeM: coords.altitude,
+    altitudeAccuracyM: coords.altitudeAccuracy,
+    // iOS reports CLLocation.altitude, and Android reports Location.getAltitude. Recheck on an SDK upgrade.
+    altitudeDatum: Platform.OS === 'ios' ? 'seaLevel' : 'ellipsoid',
+    timestampMs: timestamp,
+  };
+}
+
+export const geolocation: GeolocationClient = {
+  getPermission: async () => toLocationPermission(await Location.getForegroundPermissionsAsync()),
+
+  requestPermission: async () => toLocationPermission(await Location.requestForegroundPermissionsAsync()),
+
+  isServiceEnabled: () => Location.hasServicesEnabledAsync(),
+
+  async watchPosition(onReading, onError) {
+    const subscription = await Location.watchPositionAsync(
+      WATCH_OPTIONS,
+      (location) => onReading(toPositionReading(location)),
+      (reason) => onError(new Error(reason)),
+    );
+    return () => subscription.remove();
+  },
+};

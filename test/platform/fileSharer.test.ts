@@ -1,0 +1,22 @@
+import { Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { fileSharer } from '@/platform/fileSharer';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const KMZ_MIME_TYPE = 'application/vnd.google-earth.kmz';
+
+test('shares an encoded file URI with its MIME type', async () => {
+  await fileSharer.shareFile('exports/North Ridge.kmz', KMZ_MIME_TYPE);
+
+  expect(shareAsync).toHaveBeenCalledWith(`${Paths.document.uri}exports/North%20Ridge.kmz`, {
+    mimeType: KMZ_MIME_TYPE,
+  });
+});
+
+test('rejects when Android already has a share sheet open', async () => {
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('Another share request is being processed now.'));
+
+  await expect(fileSharer.shareFile('exports/a.kmz', KMZ_MIME_TYPE)).rejects.toThrow('Another share request');
+});
