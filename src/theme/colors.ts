@@ -27,6 +27,7 @@ export const colors = {
   errorSurface: '#FDECEC',
   scrim: 'rgba(1, 18, 28, 0.72)',
   photoBackdrop: '#01121C',
+  illustrationAqua: '#219DBB',
 } as const;
 
 export const sampleTypeColors: Record<SampleType, string> = {

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '@/theme/colors';
+
+/** `fraction` is from 0 to 1. */
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 8, borderRadius: 4, backgroundColor: colors.divider, overflow: 'hidden' },
+  fill: { height: '100%', borderRadius: 4, backgroundColor: colors.accent },
+});

@@ -1,0 +1,24 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RootStackParamList = {
+  Home: undefined;
+  ProjectDetail: { projectId: string };
+  Capture: { projectId: string };
+  SampleDetail: { sampleUuid: string };
+  EditSample: { sampleUuid: string };
+  PhotoViewer: { sampleUuid: string; photoIndex: number };
+  Export: { projectId: string };
+  About: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation's way to type useNavigation
+    interface RootParamList extends RootStackParamList {}
+  }
+}
