@@ -30,7 +30,6 @@ export interface SampleFilter {
 }
 
 export interface SampleLogQuery extends SampleFilter {
-  offset: number;
   limit: number;
 }
 

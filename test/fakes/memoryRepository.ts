@@ -77,7 +77,7 @@ export function createMemoryRepository(): SurveyRepository {
     listSampleLog: async (query) =>
       filterSamples(query)
         .reverse()
-        .slice(query.offset, query.offset + query.limit)
+        .slice(0, query.limit)
         .map((sample) => {
           const photos = listSamplePhotos(sample.id);
           return { ...sample, photoCount: photos.length, coverFileUri: photos[0]?.fileUri ?? null };

@@ -104,8 +104,8 @@ export function createSqlRepository(
       const { condition, parameters } = buildSampleCondition(query);
       return selectRecords<'samples', SampleLogEntry>(
         'samples',
-        `WHERE ${condition} ORDER BY capturedAt DESC, id DESC LIMIT ? OFFSET ?`,
-        [...parameters, query.limit, query.offset],
+        `WHERE ${condition} ORDER BY capturedAt DESC, id DESC LIMIT ?`,
+        [...parameters, query.limit],
         SAMPLE_PHOTO_COLUMNS,
       );
     },

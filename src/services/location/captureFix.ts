@@ -1,0 +1,38 @@
+import type { PositionFix } from '@/types/location.types';
+
+import { doFixesAgree, isFixStale, pickMoreAccurateFix } from './fixRules';
+
+/** The form's `initialFix` after `newFix` arrives. It improves only while it is worse than the threshold. */
+export function refineInitialFix(
+  initialFix: PositionFix | null,
+  newFix: PositionFix,
+  accuracyWarnM: number,
+): PositionFix {
+  if (!initialFix) return newFix;
+  const isAccurateEnough = (initialFix.accuracyM ?? Infinity) <= accuracyWarnM;
+  if (isAccurateEnough || !doFixesAgree(initialFix, newFix)) return initialFix;
+  return pickMoreAccurateFix(initialFix, newFix);
+}
+
+export type FixDecision =
+  | { kind: 'unavailable' }
+  | { kind: 'store'; fix: PositionFix }
+  | { kind: 'confirmStale'; fix: PositionFix }
+  | { kind: 'chooseAfterMove'; initialFix: PositionFix; liveFix: PositionFix };
+
+interface FixCandidates {
+  initialFix: PositionFix | null;
+  liveFix: PositionFix | null;
+  nowMs: number;
+}
+
+/** Which fix Save stores, or what it must ask first. */
+export function decideFixToStore({ initialFix, liveFix, nowMs }: FixCandidates): FixDecision {
+  if (!liveFix || isFixStale(liveFix, nowMs)) {
+    if (initialFix) return { kind: 'store', fix: initialFix };
+    return liveFix ? { kind: 'confirmStale', fix: liveFix } : { kind: 'unavailable' };
+  }
+  if (!initialFix) return { kind: 'store', fix: liveFix };
+  if (!doFixesAgree(initialFix, liveFix)) return { kind: 'chooseAfterMove', initialFix, liveFix };
+  return { kind: 'store', fix: pickMoreAccurateFix(initialFix, liveFix) };
+}

@@ -1,0 +1,81 @@
+import type { ServiceContext } from '@/services/serviceContext';
+import { detectFullStorage } from '@/services/storage/storageErrors';
+import { getPhotoPath, getThumbnailPath } from '@/services/storage/storagePaths';
+import type { PickedPhoto } from '@/types/photo.types';
+import type { FormPhoto } from '@/types/sampleForm.types';
+import type { PhotoQuality } from '@/types/settings.types';
+import { logError } from '@/utils/errors';
+import { getDeviceOffsetMinutes } from '@/utils/localTime';
+
+import { readExifCoordinates, readExifTime } from './exifReader';
+
+export const MAX_PHOTOS_PER_SAMPLE = 20;
+
+const PHOTO_ENCODINGS = {
+  high: { maxEdgePx: null, quality: 0.92 },
+  compressed: { maxEdgePx: 1920, quality: 0.8 },
+};
+const THUMBNAIL_ENCODING = { maxEdgePx: 480, quality: 0.7 };
+
+/**
+ * Deletes photos and their thumbnails once no row refers to them. A failure is logged and not thrown:
+ * the user's change is already committed, and an unreferenced file loses no data.
+ */
+export async function deletePhotoFiles({ fileStorage }: ServiceContext, photoPaths: string[]): Promise<void> {
+  for (const path of photoPaths.flatMap((photoPath) => [photoPath, getThumbnailPath(photoPath)])) {
+    await fileStorage.deleteFile(path).catch((error: unknown) => logError(`deleteFile(${path})`, error));
+  }
+}
+
+export async function writeThumbnail(context: ServiceContext, photoPath: string): Promise<void> {
+  await context.imageProcessor.transcodeToJpeg({
+    sourceUri: context.fileStorage.resolveUri(photoPath),
+    outputPath: getThumbnailPath(photoPath),
+    ...THUMBNAIL_ENCODING,
+  });
+}
+
+/** Copies a picked photo into private storage with its thumbnail. Leaves no file behind when it fails. */
+export async function importPhoto(
+  context: ServiceContext,
+  pickedPhoto: PickedPhoto,
+  photoQuality: PhotoQuality,
+): Promise<FormPhoto> {
+  const id = context.device.generateUuid();
+  const fileUri = getPhotoPath(id);
+  const exif = pickedPhoto.exif ?? {};
+  const coordinates = readExifCoordinates(exif);
+  const now = new Date();
+  const time = readExifTime(exif) ?? {
+    takenAt: now.toISOString(),
+    takenAtOffsetMinutes: getDeviceOffsetMinutes(now),
+  };
+
+  try {
+    return await detectFullStorage(context.fileStorage, async () => {
+      const { widthPx, heightPx } = await context.imageProcessor.transcodeToJpeg({
+        sourceUri: pickedPhoto.uri,
+        outputPath: fileUri,
+        ...PHOTO_ENCODINGS[photoQuality],
+      });
+      await writeThumbnail(context, fileUri);
+      const sizeBytes = await context.fileStorage.getFileSize(fileUri);
+      if (sizeBytes === null) throw new Error(`transcodeToJpeg wrote no file at ${fileUri}`);
+      const isPositionInherited = coordinates === null;
+      return {
+        id,
+        fileUri,
+        sizeBytes,
+        widthPx,
+        heightPx,
+        coordinates,
+        isPositionInherited,
+        caption: '',
+        ...time,
+      };
+    });
+  } catch (error) {
+    await deletePhotoFiles(context, [fileUri]);
+    throw error;
+  }
+}

@@ -1,0 +1,100 @@
+import { deletePhotoFiles } from '@/services/photos/photoFiles';
+import type { ServiceContext } from '@/services/serviceContext';
+import { requireRecord } from '@/services/storage/requireRecord';
+import type { Photo } from '@/types/photo.types';
+import type { Project } from '@/types/project.types';
+import type { Sample, SamplePosition } from '@/types/sample.types';
+import type { FormPhoto, SampleForm } from '@/types/sampleForm.types';
+import { UserFacingError } from '@/utils/errors';
+import { areCoordinatesEqual } from '@/utils/geometry';
+import { getDeviceOffsetMinutes } from '@/utils/localTime';
+import { cleanOptionalText, cleanText } from '@/utils/text';
+
+import { findInvalidField, getFieldError } from './formValidation';
+import { getSamplePosition } from './sampleForm';
+import { DuplicateSampleIdError, isSampleIdUsed } from './sampleIds';
+
+export interface SaveRequest {
+  form: SampleForm;
+  position: SamplePosition;
+  /** Gives `position` to the photos that inherited an earlier one. */
+  shouldMovePhotos?: boolean;
+}
+
+/** The photos whose inherited position is not `position`. */
+export function listDisplacedPhotos(form: SampleForm, position: SamplePosition): FormPhoto[] {
+  return form.photos.filter(
+    ({ isPositionInherited, coordinates }) =>
+      isPositionInherited && coordinates !== null && !areCoordinatesEqual(coordinates, position),
+  );
+}
+
+function buildSample({ form, position }: SaveRequest, storedSample: Sample | null, now: Date): Sample {
+  const { texts, firstInput } = form;
+  const isMoved = storedSample === null || !areCoordinatesEqual(storedSample, position);
+  return {
+    id: form.sampleUuid,
+    projectId: form.projectId,
+    sampleId: cleanText(texts.sampleId),
+    type: form.type,
+    ...getSamplePosition(position),
+    capturedAt: storedSample?.capturedAt ?? firstInput?.time ?? now.toISOString(),
+    capturedAtOffsetMinutes:
+      storedSample?.capturedAtOffsetMinutes ?? firstInput?.offsetMinutes ?? getDeviceOffsetMinutes(now),
+    description: cleanText(texts.description),
+    lithology: cleanOptionalText(texts.lithology),
+    colour: cleanOptionalText(texts.colour),
+    moisture: cleanOptionalText(texts.moisture),
+    condition: cleanOptionalText(texts.condition),
+    notes: cleanText(texts.notes),
+    placeName: isMoved ? null : storedSample.placeName,
+    createdAt: storedSample?.createdAt ?? now.toISOString(),
+    updatedAt: now.toISOString(),
+  };
+}
+
+function buildPhotos({ form, position, shouldMovePhotos }: SaveRequest): Photo[] {
+  return form.photos.map(({ coordinates, caption, ...fields }, sortIndex) => {
+    const isMoved = shouldMovePhotos && fields.isPositionInherited;
+    const { lat, lon } = coordinates === null || isMoved ? position : coordinates;
+    return { ...fields, sampleId: form.sampleUuid, lat, lon, caption: cleanOptionalText(caption), sortIndex };
+  });
+}
+
+/** `nextSeq` moves only when the suggested ID is saved unchanged. */
+function getNextSequenceNumber(project: Project, { suggestion }: SampleForm, sample: Sample): number {
+  return suggestion?.sampleId === sample.sampleId
+    ? Math.max(project.nextSeq, suggestion.sequenceNumber + 1)
+    : project.nextSeq;
+}
+
+/** Stores the sample, its photos and `nextSeq` in one transaction, then deletes the files of removed photos. */
+export function saveSample(context: ServiceContext, request: SaveRequest): Promise<Sample> {
+  const { form } = request;
+  return context.runExclusive(async () => {
+    const invalidField = findInvalidField(form);
+    if (invalidField) throw new UserFacingError(getFieldError(form, invalidField));
+
+    const project = await requireRecord(context, 'projects', form.projectId);
+    const storedSample = await context.repository.getRecord('samples', form.sampleUuid);
+    const sample = buildSample(request, storedSample, new Date());
+    if (await isSampleIdUsed(context, { ...form, sampleId: sample.sampleId }))
+      throw new DuplicateSampleIdError();
+
+    const photos = buildPhotos(request);
+    const isUnused = (path: string): boolean => photos.every((photo) => photo.fileUri !== path);
+    const storedPhotos = await context.repository.listSamplePhotos(sample.id);
+    const removedPhotos = storedPhotos.filter((photo) => isUnused(photo.fileUri));
+    const nextSeq = getNextSequenceNumber(project, form, sample);
+
+    await context.commitChanges({
+      remove: { photos: removedPhotos.map((photo) => photo.id) },
+      save: { projects: [{ ...project, nextSeq, updatedAt: sample.updatedAt }], samples: [sample], photos },
+    });
+    await deletePhotoFiles(context, [
+      ...removedPhotos.map((photo) => photo.fileUri),
+      ...form.importedPhotoPaths.filter(isUnused),
+    ]);
+    return sample;
+  });
+}

@@ -1,0 +1,99 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { refineInitialFix } from '@/services/location/captureFix';
+import { isFixStale } from '@/services/location/fixRules';
+import type { PositionTracker } from '@/services/location/positionTracker';
+import { getCoordinateTexts } from '@/services/samples/sampleForm';
+import type { PositionFix } from '@/types/location.types';
+import type { SamplePosition } from '@/types/sample.types';
+import type { FormPhoto, SampleForm } from '@/types/sampleForm.types';
+import { getDeviceOffsetMinutes } from '@/utils/localTime';
+
+export interface SampleFormState {
+  form: SampleForm;
+  isSampleIdDuplicate: boolean;
+  /** Photos that are picked and still being processed. */
+  pendingPhotoCount: number;
+  /** Set once the form is saved or discarded, after which leaving needs no question. */
+  isClosed: boolean;
+}
+
+export interface SampleFormStore extends StoreApi<SampleFormState> {
+  tracker: PositionTracker;
+  /** Applies a change made by the user. The first one sets the capture time and `initialFix`. */
+  applyInput(changes: Partial<SampleForm>): void;
+  setTexts(texts: Partial<SampleForm['texts']>): void;
+  setFixedPosition(position: SamplePosition): void;
+  addPhoto(photo: FormPhoto): void;
+  removePhoto(photoId: string): void;
+  setPhotoCaption(photoId: string, caption: string): void;
+}
+
+export function createSampleFormStore(
+  initialForm: SampleForm,
+  tracker: PositionTracker,
+  accuracyWarnM: number,
+): SampleFormStore {
+  const store = createStore<SampleFormState>(() => ({
+    form: initialForm,
+    isSampleIdDuplicate: false,
+    pendingPhotoCount: 0,
+    isClosed: false,
+  }));
+  const getForm = (): SampleForm => store.getState().form;
+  const updateForm = (changes: Partial<SampleForm>): void =>
+    store.setState({ form: { ...getForm(), ...changes } });
+
+  function offerFix(fix: PositionFix | null): void {
+    const { mode, firstInput, initialFix } = getForm();
+    if (mode !== 'capture' || !firstInput || !fix || isFixStale(fix, Date.now())) return;
+    const refinedFix = refineInitialFix(initialFix, fix, accuracyWarnM);
+    if (refinedFix !== initialFix) updateForm({ initialFix: refinedFix });
+  }
+
+  /** Opens the manual fields when location is denied, and closes them if it is granted before any is typed. */
+  function followPermission(isDenied: boolean): void {
+    const { fixedPosition, initialFix, texts } = getForm();
+    if (!fixedPosition && !initialFix && texts.lat === '' && texts.lon === '')
+      updateForm({ isManual: isDenied });
+  }
+
+  tracker.store.subscribe(({ fix, access }, previous) => {
+    if (fix !== previous.fix) offerFix(fix);
+    if ((access === 'denied') !== (previous.access === 'denied')) followPermission(access === 'denied');
+  });
+
+  function applyInput(changes: Partial<SampleForm>): void {
+    if (getForm().firstInput) return updateForm(changes);
+    const now = new Date();
+    updateForm({
+      ...changes,
+      firstInput: { time: now.toISOString(), offsetMinutes: getDeviceOffsetMinutes(now) },
+    });
+    offerFix(tracker.store.getState().fix);
+  }
+
+  return {
+    ...store,
+    tracker,
+    applyInput,
+    setTexts: (texts) => applyInput({ texts: { ...getForm().texts, ...texts } }),
+    setFixedPosition: (position) =>
+      applyInput({
+        fixedPosition: position,
+        isManual: false,
+        texts: { ...getForm().texts, ...getCoordinateTexts(position) },
+      }),
+    addPhoto: (photo) =>
+      applyInput({
+        photos: [...getForm().photos, photo],
+        importedPhotoPaths: [...getForm().importedPhotoPaths, photo.fileUri],
+      }),
+    removePhoto: (photoId) =>
+      applyInput({ photos: getForm().photos.filter((photo) => photo.id !== photoId) }),
+    setPhotoCaption: (photoId, caption) =>
+      applyInput({
+        photos: getForm().photos.map((photo) => (photo.id === photoId ? { ...photo, caption } : photo)),
+      }),
+  };
+}

@@ -1,0 +1,38 @@
+import type { Coordinates } from './geo.types';
+import type { PositionFix } from './location.types';
+import type { Photo } from './photo.types';
+import type { ObservationField, SamplePosition, SampleType } from './sample.types';
+
+export type SampleTextField = 'sampleId' | 'description' | ObservationField | 'notes' | 'lat' | 'lon';
+
+export interface FormPhoto extends Omit<Photo, 'sampleId' | 'lat' | 'lon' | 'sortIndex' | 'caption'> {
+  /** Null until Save gives it the sample's position. */
+  coordinates: Coordinates | null;
+  caption: string;
+}
+
+export interface SampleIdSuggestion {
+  sampleId: string;
+  sequenceNumber: number;
+}
+
+/** Everything that the Capture and Edit forms hold. Plain data, so that it can be stored as JSON. */
+export interface SampleForm {
+  mode: 'capture' | 'edit';
+  /** Assigned when the form opens, so that saving twice cannot make two samples. */
+  sampleUuid: string;
+  projectId: string;
+  suggestion: SampleIdSuggestion | null;
+  /** As typed. */
+  texts: Record<SampleTextField, string>;
+  type: SampleType;
+  isManual: boolean;
+  /** A position that is stored as it is. Null follows the live fix. */
+  fixedPosition: SamplePosition | null;
+  initialFix: PositionFix | null;
+  /** The time of the user's first input; null while the form is untouched. */
+  firstInput: { time: string; offsetMinutes: number } | null;
+  photos: FormPhoto[];
+  /** Every photo file that this form wrote, including those removed since. */
+  importedPhotoPaths: string[];
+}
