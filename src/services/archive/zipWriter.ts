@@ -1,0 +1,101 @@
+import type JSZip from 'jszip';
+
+import type { ServiceContext } from '@/services/serviceContext';
+import { UserFacingError } from '@/utils/errors';
+
+import { concatBytes } from './bytes';
+import { createEventLoopYielder } from './eventLoop';
+import { writeToFile } from './fileOutput';
+
+// jszip writes no ZIP64 records, and produces a corrupt archive past these limits without an error.
+const MAX_ENTRY_COUNT = 0xffff;
+const MAX_ARCHIVE_BYTES = 0xffff_ffff;
+// Covers an entry's local header and central directory record, each of which holds its name.
+const ENTRY_OVERHEAD_BYTES = 1_024;
+
+export interface ZipEntry {
+  name: string;
+  /** An upper bound of the length that `readBytes` returns. */
+  maxSizeBytes: number;
+  /** Called once, after the previous entry has been written. */
+  readBytes(): Promise<Uint8Array>;
+}
+
+export class ArchiveTooLargeError extends UserFacingError {
+  constructor() {
+    super('There are too many photos for one file. Leave the photos out or choose fewer dates.');
+  }
+}
+
+function checkArchiveLimits(entries: readonly ZipEntry[]): void {
+  const maxSizeBytes = entries.reduce((sum, entry) => sum + entry.maxSizeBytes + ENTRY_OVERHEAD_BYTES, 0);
+  if (entries.length > MAX_ENTRY_COUNT || maxSizeBytes > MAX_ARCHIVE_BYTES) throw new ArchiveTooLargeError();
+}
+
+/** Takes the content of the next entry and returns the archive bytes that it completes. */
+type EntryEncoder = (content: Uint8Array) => Promise<Uint8Array>;
+
+/**
+ * jszip needs every entry before it starts, so each is added as a pending promise, which also holds the stream
+ * back until the sink is ready. With `streamFiles: false`, jszip emits a whole entry in one synchronous run of
+ * "data" events, and the central directory in the same run as the last entry. That order is undocumented; the
+ * version is pinned and the tests check it.
+ */
+function createEntryEncoder(zip: JSZip, names: readonly string[]): EntryEncoder {
+  const contentResolvers: ((content: Uint8Array) => void)[] = [];
+  for (const name of names) {
+    const content = new Promise<Uint8Array>((resolve) => contentResolvers.push(resolve));
+    zip.file(name, content, { createFolders: false });
+  }
+  const storedNames = Object.keys(zip.files);
+  const misplacedName = names.find((name, index) => name !== storedNames[index]);
+  if (misplacedName !== undefined) {
+    throw new Error(`Entry name "${misplacedName}" is out of order; names must be unique and not integers`);
+  }
+
+  const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE', streamFiles: false });
+  // A settled promise retains its content, so neither `zip` nor `contentResolvers` may keep one.
+  for (const name of names) zip.remove(name);
+
+  const chunks: Uint8Array[] = [];
+  let pendingOutput: { resolve: () => void; reject: (error: Error) => void } | undefined;
+  stream
+    .on('data', (chunk) => {
+      chunks.push(chunk);
+      pendingOutput?.resolve();
+    })
+    .on('error', (error) => pendingOutput?.reject(error))
+    .resume();
+
+  return async (content) => {
+    await new Promise<void>((resolve, reject) => {
+      pendingOutput = { resolve, reject };
+      contentResolvers.shift()?.(content);
+    });
+    return concatBytes(chunks.splice(0));
+  };
+}
+
+/** Writes `entries` uncompressed and in order, holding one in memory at a time. The caller removes a partial file. */
+export async function writeZipArchive(
+  context: ServiceContext,
+  outputPath: string,
+  entries: readonly [ZipEntry, ...ZipEntry[]],
+  onEntryWritten: (entryIndex: number) => void,
+): Promise<void> {
+  checkArchiveLimits(entries);
+  const { default: Zip } = await import('jszip');
+  const encodeEntry = createEntryEncoder(
+    new Zip(),
+    entries.map((entry) => entry.name),
+  );
+  const yieldIfDue = createEventLoopYielder();
+
+  await writeToFile(context.fileStorage, outputPath, async (writer) => {
+    for (const [entryIndex, entry] of entries.entries()) {
+      await writer.write(await encodeEntry(await entry.readBytes()));
+      onEntryWritten(entryIndex);
+      await yieldIfDue();
+    }
+  });
+}

@@ -1,0 +1,76 @@
+import { concatBytes, encodeUtf8 } from '@/services/archive/bytes';
+import type { ExportPhoto, ExportSample, ExportTask } from '@/types/export.types';
+
+import { escapeHtml, escapeXml } from './escaping';
+import { SAMPLE_FIELDS, formatDataValue, roundDegrees, roundMetres, type FieldKind } from './exportFields';
+import { renderFieldRows } from './fieldRowsHtml';
+import { mapSampleBatches } from './sampleBatches';
+
+const BALLOON_PHOTO_WIDTH_PX = 360;
+
+const KML_FIELD_TYPES: Record<FieldKind, string> = {
+  text: 'string',
+  degrees: 'double',
+  metres: 'double',
+  count: 'int',
+  time: 'string',
+};
+
+export function getPhotoEntryName(photo: ExportPhoto): string {
+  return `files/${photo.fileName}`;
+}
+
+function renderHeader(projectName: string): string {
+  const name = `<name>${escapeXml(projectName)}</name>`;
+  const schemaFields = SAMPLE_FIELDS.map(
+    (field) => `<SimpleField name="${field.columnName}" type="${KML_FIELD_TYPES[field.kind]}"/>`,
+  );
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<kml xmlns="http://www.opengis.net/kml/2.2">
+<Document>${name}
+<Style id="sample"><BalloonStyle><text>$[description]</text></BalloonStyle></Style>
+<Schema name="Sample" id="fields">${schemaFields.join('')}</Schema>
+<Folder>${name}
+`;
+}
+
+function renderBalloon(sample: ExportSample, photos: readonly ExportPhoto[]): string {
+  const images = photos.map((photo) => {
+    const caption = photo.caption ? `<br/>${escapeHtml(photo.caption)}` : '';
+    return `<p><img src="${getPhotoEntryName(photo)}" width="${BALLOON_PHOTO_WIDTH_PX}"/>${caption}</p>`;
+  });
+  return `<table cellpadding="3">${renderFieldRows(SAMPLE_FIELDS, sample)}</table>${images.join('')}`;
+}
+
+function renderSchemaData(sample: ExportSample): string {
+  return SAMPLE_FIELDS.map((field) => {
+    const value = field.getValue(sample);
+    if (value === null) return '';
+    return `<SimpleData name="${field.columnName}">${escapeXml(formatDataValue(value))}</SimpleData>`;
+  }).join('');
+}
+
+function renderPlacemark(sample: ExportSample, photos: readonly ExportPhoto[]): string {
+  const coordinates = [roundDegrees(sample.lon), roundDegrees(sample.lat), roundMetres(sample.altitude)];
+  return `<Placemark><name>${escapeXml(sample.sampleId)}</name>
+<description><![CDATA[${renderBalloon(sample, photos)}]]></description>
+<styleUrl>#sample</styleUrl>
+<ExtendedData><SchemaData schemaUrl="#fields">${renderSchemaData(sample)}</SchemaData></ExtendedData>
+<Point><coordinates>${coordinates.filter((value) => value !== null).join(',')}</coordinates></Point>
+</Placemark>
+`;
+}
+
+/** doc.kml as UTF-8. Each batch is encoded as it is rendered, so the document never exists as one string. */
+export async function buildKmlDocument(task: ExportTask): Promise<Uint8Array> {
+  const placemarks = await mapSampleBatches(task, (batch) =>
+    encodeUtf8(
+      batch.map((sample) => renderPlacemark(sample, task.embeddedPhotos.get(sample.id) ?? [])).join(''),
+    ),
+  );
+  return concatBytes([
+    encodeUtf8(renderHeader(task.project.name)),
+    ...placemarks,
+    encodeUtf8('</Folder>\n</Document>\n</kml>\n'),
+  ]);
+}
