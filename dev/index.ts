@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preloadedModules';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';

@@ -51,10 +51,10 @@ export function ControlPanel(): ReactElement {
       <h2 style={panelStyles.heading}>Data</h2>
       <div style={panelStyles.buttonRow}>
         <button style={panelStyles.button} onClick={() => loadSeed('demo')}>
-          Add demo projects
+          Demo projects
         </button>
         <button style={panelStyles.button} onClick={() => loadSeed('large')}>
-          Add 10,000 samples
+          10,000 samples
         </button>
       </div>
       <button style={panelStyles.dangerButton} onClick={eraseData}>

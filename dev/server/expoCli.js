@@ -6,8 +6,6 @@ const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
-  // Keeps import() targets in the main bundle, as on a phone, so that they load while offline.
-  EXPO_NO_METRO_LAZY: '1',
   BROWSER: 'none',
 };
 

@@ -54,6 +54,8 @@ export async function openPreview({
     permissions: geolocation ? ['geolocation'] : [],
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  // A development bundle connects to Metro. Unanswered mock sockets keep hot reloads out of a test.
+  await context.routeWebSocket(/\/(hot|message)$/, () => {});
   openPreviews.push({ context, errors: collectBrowserErrors(context, expectedErrors) });
 
   const page = await context.newPage();

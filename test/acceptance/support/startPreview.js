@@ -12,7 +12,7 @@ async function exportPreview(outputDirectory) {
   const expoProcess = spawnExpo('export', ['--platform', 'web', '--dev', '--output-dir', outputDirectory], {
     stdio: ['ignore', 'ignore', 'pipe'],
     // Jest sets NODE_ENV to "test", which selects the Babel configuration for tests.
-    env: { NODE_ENV: 'development', EXPO_NO_BUNDLE_SPLITTING: '1' },
+    env: { NODE_ENV: 'development' },
   });
   const [errorOutput, [exitCode]] = await Promise.all([
     readText(expoProcess.stderr),
