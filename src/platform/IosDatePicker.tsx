@@ -1,0 +1,37 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ConfirmActions } from '@/components/modals/ConfirmActions';
+import { Dialog } from '@/components/modals/Dialog';
+import { colors } from '@/theme/colors';
+import type { DatePickerProps } from '@/types/platform.types';
+import { getDeviceDate } from '@/utils/localTime';
+
+/** The inline calendar also emits a value when the month wheel turns, so the date is confirmed by a button. */
+export function IosDatePicker({ title, value, onConfirm, onDismiss }: DatePickerProps): ReactElement {
+  const [selectedDate, setSelectedDate] = useState(() => parseISO(value));
+  const confirmDate = (): void => onConfirm(getDeviceDate(selectedDate));
+  return (
+    <Dialog
+      title={title}
+      onDismiss={onDismiss}
+      actions={<ConfirmActions label="Done" onConfirm={confirmDate} onCancel={onDismiss} />}
+    >
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        value={selectedDate}
+        onValueChange={(_event, date) => setSelectedDate(date)}
+        accentColor={colors.controlSelected}
+        style={styles.calendar}
+      />
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The native view sets its own width, which extends into the dialog's padding on a narrow phone.
+  calendar: { alignSelf: 'center' },
+});

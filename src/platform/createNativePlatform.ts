@@ -1,0 +1,31 @@
+import { Platform } from 'react-native';
+
+import { createSqlRepository } from '@/services/storage/sqlRepository';
+import type { PlatformServices } from '@/types/platform.types';
+
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { createDeviceControls } from './deviceControls';
+import { fileSharer } from './fileSharer';
+import { fileStorage } from './fileStorage';
+import { geolocation } from './geolocation';
+import { imageProcessor } from './imageProcessor';
+import { IosDatePicker } from './IosDatePicker';
+import { pdfRenderer } from './pdfRenderer';
+import { photoPicker } from './photoPicker';
+import { openSqliteConnection } from './sqliteConnection';
+
+export function createNativePlatform(): PlatformServices {
+  return {
+    repository: createSqlRepository(openSqliteConnection),
+    fileStorage,
+    geolocation,
+    photoPicker,
+    imageProcessor,
+    pdfRenderer,
+    fileSharer,
+    // The system geocoders use the network, and the app makes no network request.
+    reverseGeocoder: null,
+    device: createDeviceControls(),
+    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+  };
+}
