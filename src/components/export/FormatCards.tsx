@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { FORMAT_DEFINITIONS } from '@/services/export/exportFormats';
+import { colors } from '@/theme/colors';
+import { RADIUS, spacing } from '@/theme/metrics';
+import { EXPORT_FORMATS, type ExportFormat } from '@/types/export.types';
+
+const FORMAT_CARDS: Record<ExportFormat, { icon: IconName; description: string }> = {
+  kmz: { icon: 'public', description: 'Google Earth, QGIS and ArcGIS' },
+  pdf: { icon: 'picture-as-pdf', description: 'Field report with photos' },
+  xlsx: { icon: 'table-chart', description: 'Sample log for the lab or office' },
+};
+
+interface FormatCardsProps {
+  value: ExportFormat;
+  onChange: (format: ExportFormat) => void;
+}
+
+export function FormatCards({ value, onChange }: FormatCardsProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Format" style={styles.group}>
+      {EXPORT_FORMATS.map((format) => {
+        const { label } = FORMAT_DEFINITIONS[format];
+        const { icon, description } = FORMAT_CARDS[format];
+        const isSelected = format === value;
+        return (
+          <Touchable
+            key={format}
+            role="radio"
+            aria-label={label}
+            accessibilityHint={description}
+            aria-checked={isSelected}
+            onPress={() => onChange(format)}
+            style={[styles.card, isSelected && styles.selected]}
+          >
+            <Icon name={icon} size={30} color={colors.controlSelected} />
+            <View style={styles.labels}>
+              <AppText variant="heading">{label}</AppText>
+              <AppText variant="secondary" color={colors.textMuted}>
+                {description}
+              </AppText>
+            </View>
+            <Icon
+              name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
+              color={isSelected ? colors.controlSelected : colors.inputBorder}
+            />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 14,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  // The padding gives up what the border gains, so that the content does not shift.
+  selected: {
+    padding: 13,
+    borderWidth: 2,
+    borderColor: colors.controlSelected,
+    backgroundColor: colors.controlSelectedSurface,
+  },
+  labels: { flex: 1 },
+});
