@@ -2,19 +2,11 @@ import { concatBytes, encodeUtf8 } from '@/services/archive/bytes';
 import type { ExportPhoto, ExportSample, ExportTask } from '@/types/export.types';
 
 import { escapeHtml, escapeXml } from './escaping';
-import { SAMPLE_FIELDS, formatDataValue, roundDegrees, roundMetres, type FieldKind } from './exportFields';
+import { SAMPLE_FIELDS, formatDataValue, roundDegrees, roundMetres } from './exportFields';
 import { renderFieldRows } from './fieldRowsHtml';
 import { mapSampleBatches } from './sampleBatches';
 
 const BALLOON_PHOTO_WIDTH_PX = 360;
-
-const KML_FIELD_TYPES: Record<FieldKind, string> = {
-  text: 'string',
-  degrees: 'double',
-  metres: 'double',
-  count: 'int',
-  time: 'string',
-};
 
 export function getPhotoEntryName(photo: ExportPhoto): string {
   return `files/${photo.fileName}`;
@@ -22,14 +14,10 @@ export function getPhotoEntryName(photo: ExportPhoto): string {
 
 function renderHeader(projectName: string): string {
   const name = `<name>${escapeXml(projectName)}</name>`;
-  const schemaFields = SAMPLE_FIELDS.map(
-    (field) => `<SimpleField name="${field.columnName}" type="${KML_FIELD_TYPES[field.kind]}"/>`,
-  );
   return `<?xml version="1.0" encoding="UTF-8"?>
 <kml xmlns="http://www.opengis.net/kml/2.2">
 <Document>${name}
 <Style id="sample"><BalloonStyle><text>$[description]</text></BalloonStyle></Style>
-<Schema name="Sample" id="fields">${schemaFields.join('')}</Schema>
 <Folder>${name}
 `;
 }
@@ -42,11 +30,12 @@ function renderBalloon(sample: ExportSample, photos: readonly ExportPhoto[]): st
   return `<table cellpadding="3">${renderFieldRows(SAMPLE_FIELDS, sample)}</table>${images.join('')}`;
 }
 
-function renderSchemaData(sample: ExportSample): string {
+/** Untyped Data elements: GDAL 3.6, which QGIS reads through, shows no SchemaData column from inside a KMZ. */
+function renderAttributes(sample: ExportSample): string {
   return SAMPLE_FIELDS.map((field) => {
     const value = field.getValue(sample);
     if (value === null) return '';
-    return `<SimpleData name="${field.columnName}">${escapeXml(formatDataValue(value))}</SimpleData>`;
+    return `<Data name="${field.columnName}"><value>${escapeXml(formatDataValue(value))}</value></Data>`;
   }).join('');
 }
 
@@ -55,7 +44,7 @@ function renderPlacemark(sample: ExportSample, photos: readonly ExportPhoto[]): 
   return `<Placemark><name>${escapeXml(sample.sampleId)}</name>
 <description><![CDATA[${renderBalloon(sample, photos)}]]></description>
 <styleUrl>#sample</styleUrl>
-<ExtendedData><SchemaData schemaUrl="#fields">${renderSchemaData(sample)}</SchemaData></ExtendedData>
+<ExtendedData>${renderAttributes(sample)}</ExtendedData>
 <Point><coordinates>${coordinates.filter((value) => value !== null).join(',')}</coordinates></Point>
 </Placemark>
 `;

@@ -14,7 +14,9 @@ import { mapSampleBatches } from './sampleBatches';
 
 const PHOTOS_PER_ROW = 4;
 const OVERVIEW_COLUMNS = ['SampleID', 'Type', 'Lat', 'Lon', 'CapturedAt', 'PhotoCount'];
-const HEADING_COLUMNS = ['SampleID', 'Type'];
+// The heading and the photos themselves show these.
+const OMITTED_SECTION_COLUMNS = ['SampleID', 'Type', 'PhotoCount'];
+const PROSE_COLUMNS = ['Description', 'Notes'];
 const COORDINATE_AXES: Record<string, 'lat' | 'lon' | undefined> = { Lat: 'lat', Lon: 'lon' };
 
 /** Base64 JPEG thumbnails by `Photo.id`. */
@@ -30,9 +32,10 @@ function appendDms(field: ExportField<ExportSample>): ExportField<ExportSample> 
 }
 
 const OVERVIEW_FIELDS = SAMPLE_FIELDS.filter((field) => OVERVIEW_COLUMNS.includes(field.columnName));
-const SECTION_FIELDS = SAMPLE_FIELDS.filter((field) => !HEADING_COLUMNS.includes(field.columnName)).map(
-  appendDms,
-);
+const PROSE_FIELDS = SAMPLE_FIELDS.filter((field) => PROSE_COLUMNS.includes(field.columnName));
+const SHORT_FIELDS = SAMPLE_FIELDS.filter(
+  (field) => ![...OMITTED_SECTION_COLUMNS, ...PROSE_COLUMNS].includes(field.columnName),
+).map(appendDms);
 
 function formatDateSpan(samples: ExportSample[]): string {
   const span = getCaptureDateSpan(samples);
@@ -80,7 +83,8 @@ function renderSection(sample: ExportSample, photos: readonly ExportPhoto[], thu
   const typeTag = `<span class="tag type-${sample.type}">${SAMPLE_TYPE_LABELS[sample.type]}</span>`;
   return `<section class="sample">
 <h3><bdi>${escapeHtml(sample.sampleId)}</bdi>${typeTag}</h3>
-<table class="fields">${renderFieldRows(SECTION_FIELDS, sample)}</table>
+<table class="fields two-column">${renderFieldRows(SHORT_FIELDS, sample)}</table>
+<table class="fields prose">${renderFieldRows(PROSE_FIELDS, sample)}</table>
 ${renderPhotoTable(photos, thumbnails)}
 </section>`;
 }

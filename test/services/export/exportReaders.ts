@@ -52,7 +52,7 @@ export async function exportKmz(fixture, overrides = {}) {
       balloonRows: readFieldRows(balloon),
       imageSources: findElements(balloon, 'img').map((image) => image.getAttribute('src')),
       attributes: Object.fromEntries(
-        findElements(placemark, 'SimpleData').map((data) => [data.getAttribute('name'), data.textContent]),
+        findElements(placemark, 'Data').map((data) => [data.getAttribute('name'), data.textContent]),
       ),
     };
   });
