@@ -97,3 +97,7 @@ export function createSampleFormStore(
       }),
   };
 }
+
+export interface SampleFormProps {
+  store: SampleFormStore;
+}

@@ -53,3 +53,7 @@ export function formatCoordinates(coordinates: Coordinates, format: CoordinateFo
     .map((part) => part.text)
     .join(', ');
 }
+
+export function formatAltitude(altitudeM: number): string {
+  return `${toDisplayMinus(String(Math.round(altitudeM)))} m`;
+}

@@ -14,6 +14,8 @@ interface SwitchRowProps {
   value: boolean;
   onChange: (value: boolean) => void;
   tone?: Tone;
+  /** Sets the label as a card's heading. */
+  isHeading?: boolean;
 }
 
 /** The whole row is the switch: the system control alone is too small for a glove. */
@@ -23,6 +25,7 @@ export function SwitchRow({
   value,
   onChange,
   tone = 'light',
+  isHeading = false,
 }: SwitchRowProps): ReactElement {
   return (
     <Touchable
@@ -34,7 +37,7 @@ export function SwitchRow({
       style={styles.row}
     >
       <View style={styles.labels}>
-        <AppText variant="bodyStrong" color={toneTextColors[tone].main}>
+        <AppText variant={isHeading ? 'heading' : 'bodyStrong'} color={toneTextColors[tone].main}>
           {label}
         </AppText>
         {description !== undefined && (

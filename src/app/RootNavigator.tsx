@@ -1,0 +1,36 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { colors } from '@/theme/colors';
+import type { RootStackParamList } from '@/types/navigation.types';
+
+import { HomeTabs } from './HomeTabs';
+import { AboutScreen } from './screens/AboutScreen';
+import { CaptureScreen } from './screens/CaptureScreen';
+import { EditSampleScreen } from './screens/EditSampleScreen';
+import { ExportScreen } from './screens/ExportScreen';
+import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
+import { ProjectDetailScreen } from './screens/ProjectDetailScreen';
+import { SampleDetailScreen } from './screens/SampleDetailScreen';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.primary } };
+
+export function RootNavigator(): ReactElement {
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+        <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="SampleDetail" component={SampleDetailScreen} />
+        <Stack.Screen name="EditSample" component={EditSampleScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,86 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionBar } from '@/components/common/ActionBar';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { IconButton } from '@/components/common/IconButton';
+import { QueryFallbackScreen } from '@/components/common/QueryFallback';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { SearchField } from '@/components/common/SearchField';
+import { SampleLogList } from '@/components/sample/SampleLogList';
+import { useServices } from '@/contexts/ServicesContext';
+import { useProjectMenu } from '@/hooks/useProjectMenu';
+import { useQuery } from '@/hooks/useQuery';
+import { loadProjectSummary } from '@/services/projects/projects';
+import { colors } from '@/theme/colors';
+import type { RootScreenProps } from '@/types/navigation.types';
+import { formatCount } from '@/utils/text';
+
+export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'ProjectDetail'>): ReactElement {
+  const { projectId } = route.params;
+  const services = useServices();
+  const [searchText, setSearchText] = useState('');
+  const showProjectMenu = useProjectMenu(() => navigation.goBack());
+  const query = useQuery(useCallback(() => loadProjectSummary(services, projectId), [services, projectId]));
+  const openSample = useCallback(
+    (sampleUuid: string) => navigation.navigate('SampleDetail', { sampleUuid }),
+    [navigation],
+  );
+
+  const project = query.data;
+  if (!project) return <QueryFallbackScreen title="" query={query} />;
+
+  function addSample(): void {
+    // A search would hide the new sample on return.
+    setSearchText('');
+    navigation.navigate('Capture', { projectId });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={project.name}
+        subtitle={`${formatCount(project.sampleCount, 'sample')} · ${formatCount(project.photoCount, 'photo')}`}
+        actions={
+          <IconButton
+            icon="more-vert"
+            label="Project options"
+            color={colors.textOnPrimary}
+            onPress={() => showProjectMenu(project)}
+          />
+        }
+      >
+        {project.sampleCount > 0 && <SearchField value={searchText} onChangeText={setSearchText} />}
+      </ScreenHeader>
+      {project.sampleCount > 0 ? (
+        <SampleLogList projectId={projectId} searchText={searchText} onSelect={openSample} />
+      ) : (
+        <EmptyState
+          title="No samples — tap Add Sample"
+          message="Each sample keeps its position, notes and photos in one record."
+        />
+      )}
+      <ActionBar>
+        <Row style={styles.actions}>
+          <Button
+            variant="secondary"
+            icon="ios-share"
+            label="Export"
+            onPress={() => navigation.navigate('Export', { projectId })}
+            style={styles.sideAction}
+          />
+          <Button icon="add-location" label="Add Sample" onPress={addSample} style={styles.mainAction} />
+        </Row>
+      </ActionBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexWrap: 'wrap' },
+  sideAction: { flexGrow: 1 },
+  mainAction: { flexGrow: 4 },
+});

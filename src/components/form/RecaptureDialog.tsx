@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { LivePosition } from '@/components/location/LivePosition';
+import { LocationAccessBanner } from '@/components/location/LocationAccessBanner';
+import { PositionComparison } from '@/components/location/PositionComparison';
+import { ConfirmActions } from '@/components/modals/ConfirmActions';
+import { Dialog } from '@/components/modals/Dialog';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { usePositionTracker } from '@/hooks/usePositionTracker';
+import { convertFixToPosition, isFixStale } from '@/services/location/fixRules';
+import { colors } from '@/theme/colors';
+import type { SamplePosition } from '@/types/sample.types';
+import { formatLength, measureDistanceM } from '@/utils/geometry';
+
+interface RecaptureDialogProps {
+  oldPosition: SamplePosition;
+  onAccept: (position: SamplePosition) => void;
+  onClose: () => void;
+}
+
+export function RecaptureDialog({ oldPosition, onAccept, onClose }: RecaptureDialogProps): ReactElement {
+  const tracker = usePositionTracker({ isEnabled: true, shouldRequestPermission: true });
+  const { fix, access } = useStore(tracker.store);
+  const nowMs = useCurrentTime();
+  const currentFix = fix && !isFixStale(fix, nowMs) ? fix : null;
+
+  function acceptFix(): void {
+    if (currentFix) onAccept(convertFixToPosition(currentFix));
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title="Re-capture position"
+      onDismiss={onClose}
+      actions={
+        <ConfirmActions
+          label="Use new position"
+          isDisabled={!currentFix}
+          onConfirm={acceptFix}
+          onCancel={onClose}
+        />
+      }
+    >
+      <PositionComparison positions={[{ label: 'Old position', position: oldPosition }]} />
+      <Card style={styles.liveCard}>
+        <LocationAccessBanner access={access} />
+        <LivePosition tracker={tracker} />
+      </Card>
+      {currentFix && (
+        <AppText variant="bodyStrong">
+          The new position is {formatLength(measureDistanceM(oldPosition, currentFix))} from the old one.
+        </AppText>
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  liveCard: { backgroundColor: colors.primary, borderColor: colors.primary },
+});

@@ -1,0 +1,89 @@
+import { PositionComparison } from '@/components/location/PositionComparison';
+import type { Dialogs } from '@/hooks/useDialogs';
+import { decideFixToStore, type FixDecision } from '@/services/location/captureFix';
+import { convertFixToPosition } from '@/services/location/fixRules';
+import { getEnteredPosition } from '@/services/samples/formValidation';
+import { listDisplacedPhotos, type SaveRequest } from '@/services/samples/saveSample';
+import type { PositionFix } from '@/types/location.types';
+import type { SamplePosition } from '@/types/sample.types';
+import type { SampleForm } from '@/types/sampleForm.types';
+import { formatAge } from '@/utils/displayTime';
+import { UserFacingError } from '@/utils/errors';
+import { areCoordinatesEqual, formatLength, measureDistanceM } from '@/utils/geometry';
+import { formatCount } from '@/utils/text';
+
+async function confirmFix({ askQuestion }: Dialogs, decision: FixDecision): Promise<PositionFix | null> {
+  switch (decision.kind) {
+    case 'unavailable':
+      throw new UserFacingError('There is no GPS fix yet.');
+    case 'store':
+      return decision.fix;
+    case 'confirmStale':
+      return askQuestion({
+        title: 'Use the last fix?',
+        message: `The last GPS fix was ${formatAge(Date.now() - decision.fix.receivedAtMs)}. If you have moved since, wait for a new one.`,
+        details: <PositionComparison positions={[{ label: 'Last fix', position: decision.fix }]} />,
+        answers: [{ value: decision.fix, label: 'Use last fix' }],
+        dismissLabel: 'Wait for GPS',
+      });
+    case 'chooseAfterMove': {
+      const { initialFix, liveFix } = decision;
+      const positions = [
+        { label: 'Where I started', position: initialFix },
+        { label: 'Where I am now', position: liveFix },
+      ];
+      return askQuestion({
+        title: 'Where was this sample taken?',
+        message: `You have moved ${formatLength(measureDistanceM(initialFix, liveFix))} since you started it.`,
+        details: <PositionComparison positions={positions} />,
+        answers: positions.map(({ label, position }) => ({ label, value: position, variant: 'secondary' })),
+      });
+    }
+  }
+}
+
+async function choosePosition(
+  dialogs: Dialogs,
+  form: SampleForm,
+  liveFix: PositionFix | null,
+): Promise<SamplePosition | null> {
+  const enteredPosition = getEnteredPosition(form);
+  if (enteredPosition) return enteredPosition;
+  const fix = await confirmFix(
+    dialogs,
+    decideFixToStore({ initialFix: form.initialFix, liveFix, nowMs: Date.now() }),
+  );
+  return fix && convertFixToPosition(fix);
+}
+
+function askToMovePhotos({ askQuestion }: Dialogs, photoCount: number): Promise<boolean | null> {
+  return askQuestion({
+    title: 'Move the photos too?',
+    message: `${formatCount(photoCount, 'photo')} took the sample’s old position.`,
+    answers: [
+      { value: true, label: 'Move photos' },
+      { value: false, label: 'Keep their position', variant: 'secondary' },
+    ],
+  });
+}
+
+interface SaveCandidates {
+  form: SampleForm;
+  liveFix: PositionFix | null;
+  /** The stored position of the sample being edited. */
+  storedPosition: SamplePosition | null;
+}
+
+/** Asks whatever the position needs before Save. Null when the user cancels. */
+export async function confirmSaveRequest(
+  dialogs: Dialogs,
+  { form, liveFix, storedPosition }: SaveCandidates,
+): Promise<SaveRequest | null> {
+  const position = await choosePosition(dialogs, form, liveFix);
+  if (!position) return null;
+
+  const isCorrected = storedPosition !== null && !areCoordinatesEqual(storedPosition, position);
+  const displacedCount = isCorrected ? listDisplacedPhotos(form, position).length : 0;
+  const shouldMovePhotos = displacedCount > 0 ? await askToMovePhotos(dialogs, displacedCount) : false;
+  return shouldMovePhotos === null ? null : { form, position, shouldMovePhotos };
+}

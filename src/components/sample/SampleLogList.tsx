@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { EmptyState } from '@/components/common/EmptyState';
+import { QueryFallback } from '@/components/common/QueryFallback';
+import { useServices } from '@/contexts/ServicesContext';
+import { useQuery } from '@/hooks/useQuery';
+import { loadSampleLog, type SampleLogItem } from '@/services/samples/sampleLog';
+import { colors } from '@/theme/colors';
+import { contentColumn, spacing } from '@/theme/metrics';
+import { formatDay } from '@/utils/displayTime';
+import { formatCount } from '@/utils/text';
+
+import { SampleLogRow } from './SampleLogRow';
+
+const FIRST_PAGE_SIZE = 50;
+
+interface SampleLogListProps {
+  projectId: string;
+  searchText: string;
+  onSelect: (sampleUuid: string) => void;
+}
+
+export function SampleLogList({ projectId, searchText, onSelect }: SampleLogListProps): ReactElement {
+  const services = useServices();
+  // The limit doubles at the end of the list, and starts again for each new search.
+  const [page, setPage] = useState({ searchText, limit: FIRST_PAGE_SIZE });
+  const limit = page.searchText === searchText ? page.limit : FIRST_PAGE_SIZE;
+  const query = useQuery(
+    useCallback(
+      () => loadSampleLog(services, { projectId, searchText }, limit),
+      [services, projectId, searchText, limit],
+    ),
+  );
+
+  const renderItem = useCallback(
+    ({ item }: { item: SampleLogItem }) =>
+      item.kind === 'sample' ? (
+        <SampleLogRow entry={item.entry} onSelect={onSelect} />
+      ) : (
+        <AppText role="heading" variant="label" color={colors.textMuted} style={styles.dayHeading}>
+          {formatDay(item.dayStart)} · {formatCount(item.sampleCount, 'sample')}
+        </AppText>
+      ),
+    [onSelect],
+  );
+
+  const log = query.data;
+  if (!log) return <QueryFallback query={query} />;
+  if (log.items.length === 0) {
+    return (
+      <EmptyState
+        icon="search-off"
+        title="No matches"
+        message="Try part of an ID, or a word from the notes."
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={log.items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.kind}
+      // The default would hold the old first row in place and hide a new sample above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={2}
+      onEndReached={() => {
+        if (log.hasMore) setPage({ searchText, limit: limit * 2 });
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dayHeading: { ...contentColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,27 @@
+import { DeleteProjectDialog } from '@/components/project/DeleteProjectDialog';
+import { ProjectFormDialog } from '@/components/project/ProjectFormDialog';
+import type { ProjectSummary } from '@/types/project.types';
+
+import { useDialogs } from './useDialogs';
+
+/** Returns a function that opens a project's menu. */
+export function useProjectMenu(onDeleted?: () => void): (project: ProjectSummary) => void {
+  const { showDialog, showMenu } = useDialogs();
+  return (project) =>
+    showMenu(project.name, [
+      {
+        label: 'Rename or edit',
+        icon: 'edit',
+        onPress: () => showDialog((close) => <ProjectFormDialog project={project} onClose={close} />),
+      },
+      {
+        label: 'Delete project',
+        icon: 'delete-outline',
+        isDestructive: true,
+        onPress: () =>
+          showDialog((close) => (
+            <DeleteProjectDialog project={project} onClose={close} onDeleted={onDeleted} />
+          )),
+      },
+    ]);
+}
