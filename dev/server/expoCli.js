@@ -9,17 +9,13 @@ const EXPO_ENVIRONMENT = {
   BROWSER: 'none',
 };
 
-/** Runs `expo <command> <preview directory> <commandArguments>` and returns the child process. */
-function spawnExpo(command, commandArguments, { stdio, env = {} }) {
-  const previewDirectory = dirname(require.resolve('../package.json'));
-  return spawn(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), command, previewDirectory, ...commandArguments],
-    {
-      stdio,
-      env: { ...process.env, ...EXPO_ENVIRONMENT, ...env },
-    },
-  );
+/** Runs the Expo CLI on the preview project and returns the child process. */
+function spawnExpo(cliArguments, { stdio, env }) {
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
+    cwd: dirname(require.resolve('../package.json')),
+    stdio,
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...env },
+  });
 }
 
 module.exports = { spawnExpo };

@@ -6,6 +6,7 @@ import { collectBrowserErrors } from './browserErrors';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 // Shorter than Jest's testTimeout, so that a failure names the locator that timed out.
 const ACTION_TIMEOUT_MS = 20_000;
+const METRO_SOCKET_URL = /\/(hot|message|expo-dev-plugins\/broadcast)$/;
 
 interface PreviewOptions {
   /** URL parameters from dev/scenario.ts, such as `{ gps: 'denied', seed: 'demo' }`. */
@@ -55,7 +56,7 @@ export async function openPreview({
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // A development bundle connects to Metro. Unanswered mock sockets keep hot reloads out of a test.
-  await context.routeWebSocket(/\/(hot|message)$/, () => {});
+  await context.routeWebSocket(METRO_SOCKET_URL, () => {});
   openPreviews.push({ context, errors: collectBrowserErrors(context, expectedErrors) });
 
   const page = await context.newPage();

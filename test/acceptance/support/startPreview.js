@@ -9,11 +9,14 @@ const { startStaticServer } = require('./staticServer');
 
 /** A development bundle keeps React's warnings, which fail a test. */
 async function exportPreview(outputDirectory) {
-  const expoProcess = spawnExpo('export', ['--platform', 'web', '--dev', '--output-dir', outputDirectory], {
-    stdio: ['ignore', 'ignore', 'pipe'],
-    // Jest sets NODE_ENV to "test", which selects the Babel configuration for tests.
-    env: { NODE_ENV: 'development' },
-  });
+  const expoProcess = spawnExpo(
+    ['export', '--platform', 'web', '--dev', '--no-minify', '--output-dir', outputDirectory],
+    {
+      stdio: ['ignore', 'ignore', 'pipe'],
+      // Jest sets NODE_ENV to "test", which selects the Babel configuration for tests.
+      env: { NODE_ENV: 'development' },
+    },
+  );
   const [errorOutput, [exitCode]] = await Promise.all([
     readText(expoProcess.stderr),
     once(expoProcess, 'close'),
