@@ -61,10 +61,7 @@ function FileSummary({ file }: { file: ExportFile }): ReactElement {
 }
 
 function PlanSummary({ plan, includePhotos }: { plan: ExportPlan; includePhotos: boolean }): ReactElement {
-  if (plan.refusal) {
-    const severity = plan.refusal === 'invalidRange' ? 'error' : 'warning';
-    return <Banner severity={severity} message={REFUSAL_MESSAGES[plan.refusal]} />;
-  }
+  if (plan.refusal === 'noSamples') return <Banner message={REFUSAL_MESSAGES.noSamples} />;
   const counts = [formatCount(plan.samples.length, 'sample')];
   if (includePhotos) counts.push(formatCount(plan.photoCount, 'photo'));
   return (

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { ChoiceChips, listChoices } from '@/components/common/ChoiceChips';
+import { FieldMessage } from '@/components/common/FieldMessage';
 import { Row } from '@/components/common/Row';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { FORMAT_DEFINITIONS } from '@/services/export/exportFormats';
+import { REFUSAL_MESSAGES } from '@/services/export/exportPlan';
 import type { ExportOptions, RangeMode } from '@/stores/exportStore';
 import { spacing } from '@/theme/metrics';
 import type { ExportPlan } from '@/types/export.types';
@@ -66,6 +68,7 @@ export function ExportOptionsForm({
           />
         </Row>
       )}
+      {isRangeInvalid && <FieldMessage message={REFUSAL_MESSAGES.invalidRange} />}
     </View>
   );
 }
