@@ -8,6 +8,6 @@ export const RADIUS = 8;
 export const TOUCH_TARGET = 48;
 
 /** Keeps lines readable and controls in reach on a tablet. */
-export const contentColumn: ViewStyle = { width: '100%', maxWidth: 720, alignSelf: 'center' };
+export const contentColumn = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 
 export const floatingShadow: ViewStyle = { boxShadow: '0 2px 6px rgba(1, 18, 28, 0.3)' };

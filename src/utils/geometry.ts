@@ -1,12 +1,17 @@
-import LatLon from 'geodesy/latlon-spherical.js';
+import EllipsoidalPoint from 'geodesy/latlon-ellipsoidal-vincenty.js';
+import SphericalPoint from 'geodesy/latlon-spherical.js';
 
 import type { Coordinates } from '@/types/geo.types';
 
 import { formatInteger } from './text';
 
-/** Great-circle distance, within 0.5% of the ellipsoidal one. */
+/** Distance on the WGS84 ellipsoid. */
 export function measureDistanceM(from: Coordinates, to: Coordinates): number {
-  return new LatLon(from.lat, from.lon).distanceTo(new LatLon(to.lat, to.lon));
+  const distanceM = new EllipsoidalPoint(from.lat, from.lon).distanceTo(new EllipsoidalPoint(to.lat, to.lon));
+  // Vincenty's method does not converge for nearly antipodal points.
+  return Number.isNaN(distanceM)
+    ? new SphericalPoint(from.lat, from.lon).distanceTo(new SphericalPoint(to.lat, to.lon))
+    : distanceM;
 }
 
 export function areCoordinatesEqual(first: Coordinates, second: Coordinates): boolean {

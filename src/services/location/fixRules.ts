@@ -38,7 +38,7 @@ async function getSeaLevelAltitude(reading: PositionReading): Promise<number | n
 }
 
 function roundToDecimetre(metres: number): number {
-  return Math.round(metres * 10) / 10;
+  return Number(metres.toFixed(1));
 }
 
 export async function convertReadingToFix(

@@ -42,7 +42,11 @@ export function readFieldRows(node) {
 
 export async function exportKmz(fixture, overrides = {}) {
   const file = await exportFile(fixture, { format: 'kmz', ...overrides });
-  const entries = unzipSync(file.bytes);
+  return { file, ...readKmz(file.bytes) };
+}
+
+export function readKmz(bytes) {
+  const entries = unzipSync(bytes);
   const kml = parseXml(strFromU8(entries['doc.kml']));
   const placemarks = findElements(kml, 'Placemark').map((placemark) => {
     const balloon = parseHtml(findElements(placemark, 'description')[0].textContent);
@@ -56,7 +60,7 @@ export async function exportKmz(fixture, overrides = {}) {
       ),
     };
   });
-  return { file, entries, kml, placemarks };
+  return { entries, kml, placemarks };
 }
 
 export async function exportPdf(fixture, overrides = {}) {
@@ -80,7 +84,11 @@ export function decodeCellText(text) {
 
 export async function exportXlsx(fixture, overrides = {}) {
   const file = await exportFile(fixture, { format: 'xlsx', ...overrides });
-  const entries = unzipSync(file.bytes);
+  return { file, ...readXlsx(file.bytes) };
+}
+
+export function readXlsx(bytes) {
+  const entries = unzipSync(bytes);
   const readPart = (name) => parseXml(strFromU8(entries[`xl/${name}.xml`]));
   const strings = findElements(readPart('sharedStrings'), 'si').map((item) =>
     decodeCellText(item.textContent),
@@ -113,5 +121,5 @@ export async function exportXlsx(fixture, overrides = {}) {
   }
 
   const sheetNames = findElements(readPart('workbook'), 'sheet').map((sheet) => sheet.getAttribute('name'));
-  return { file, sheetNames, samples: readSheet(1), photos: readSheet(2) };
+  return { sheetNames, samples: readSheet(1), photos: readSheet(2) };
 }

@@ -40,10 +40,14 @@ test('puts one placemark per sample, oldest first, in one folder named after the
   await fixture.insertSample({ sampleId: 'B', capturedAt: '2026-03-01T03:00:00.000Z' });
   await fixture.insertSample({ sampleId: 'A', capturedAt: '2026-03-01T02:00:00.000Z' });
 
-  const folders = findElements((await exportKmz(fixture)).kml, 'Folder');
+  const folderElements = findElements((await exportKmz(fixture)).kml, 'Folder');
 
-  expect(folders).toHaveLength(1);
-  expect(findElements(folders[0], 'name').map((name) => name.textContent)).toEqual(['North Ridge', 'A', 'B']);
+  expect(folderElements).toHaveLength(1);
+  expect(findElements(folderElements[0], 'name').map((name) => name.textContent)).toEqual([
+    'North Ridge',
+    'A',
+    'B',
+  ]);
 });
 
 test.each([

@@ -1,0 +1,21 @@
+import { openApp } from '../acceptance/support/appPage';
+import { TOURS } from '../acceptance/tours';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+// Lets transitions finish and images decode.
+const SETTLE_DELAY_MS = 500;
+
+const DEVICES = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+};
+
+describe.each(Object.keys(DEVICES))('%s', (device) => {
+  test.each(TOURS)('$name', async ({ options, walk }) => {
+    const app = await openApp({ ...options, viewport: DEVICES[device] });
+    await walk(app, async (stateName) => {
+      await app.page.waitForTimeout(SETTLE_DELAY_MS);
+      await app.page.screenshot({ path: `${OUTPUT_DIRECTORY}/${device}/${stateName}.png` });
+    });
+  });
+});

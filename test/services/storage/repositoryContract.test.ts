@@ -1,0 +1,135 @@
+import { createMemoryRepository } from '../../fakes/memoryRepository';
+import { buildPhoto, buildProject, buildSample } from '../../support/builders';
+import { createRepositoryOn, createSqlDatabase } from '../../support/sqlRepository';
+
+describe.each([
+  ['in-memory', async () => createMemoryRepository()],
+  ['SQL', async () => createRepositoryOn(await createSqlDatabase())],
+])('the %s repository', (_name, createRepository) => {
+  const project = buildProject();
+  const otherProject = buildProject({ updatedAt: '2026-04-01T00:00:00.000Z' });
+  const older = buildSample(project.id, { sampleId: 'É-1', notes: `50% глина'; DROP TABLE samples; --` });
+  const newer = buildSample(project.id, {
+    sampleId: 'a_b',
+    capturedAt: '2026-03-02T02:00:00.000Z',
+    colour: 'Red',
+  });
+  const photos = [buildPhoto(older, { sortIndex: 1 }), buildPhoto(older, { isPositionInherited: false })];
+  let repository;
+
+  const listLogIds = async (query) =>
+    (await repository.listSampleLog({ projectId: project.id, limit: 10, ...query })).map(
+      ({ sampleId }) => sampleId,
+    );
+
+  beforeEach(async () => {
+    repository = await createRepository();
+    await repository.open();
+    await repository.applyChanges({
+      save: {
+        projects: [project, otherProject],
+        samples: [newer, older, buildSample(otherProject.id)],
+        photos,
+      },
+    });
+  });
+
+  test('returns samples as they were saved, oldest first', async () => {
+    expect(await repository.listSamples(project.id)).toEqual([older, newer]);
+  });
+
+  test('returns photos as they were saved, in sortIndex order', async () => {
+    expect(await repository.listSamplePhotos(older.id)).toEqual([photos[1], photos[0]]);
+    expect(await repository.listProjectPhotos(project.id)).toEqual([photos[1], photos[0]]);
+  });
+
+  test('returns null for an unknown id', async () => {
+    expect(await repository.getRecord('samples', 'unknown')).toBeNull();
+  });
+
+  test('summarises projects, most recently edited first', async () => {
+    expect(await repository.listProjectSummaries()).toMatchObject([
+      { ...otherProject, sampleCount: 1, photoCount: 0 },
+      { ...project, sampleCount: 2, photoCount: 2 },
+    ]);
+  });
+
+  test('lists the log newest first, with photo counts and covers', async () => {
+    expect(await repository.listSampleLog({ projectId: project.id, limit: 10 })).toEqual([
+      { ...newer, photoCount: 0, coverFileUri: null },
+      { ...older, photoCount: 2, coverFileUri: photos[1].fileUri },
+    ]);
+  });
+
+  test('limits the log', async () => {
+    expect(await listLogIds({ limit: 1 })).toEqual(['a_b']);
+  });
+
+  test.each([
+    ['50%', ['É-1']],
+    ['%', ['É-1']],
+    ['_', ['a_b']],
+    ['ГЛИНА', ['É-1']],
+    [' red ', ['a_b']],
+    ['granite', []],
+  ])('matches the search text "%s" literally in any case', async (searchText, expectedIds) => {
+    expect(await listLogIds({ searchText })).toEqual(expectedIds);
+  });
+
+  test('counts samples in a half-open time range', async () => {
+    const capturedBetween = [older.capturedAt, newer.capturedAt];
+
+    expect(await repository.countSamples({ projectId: project.id, capturedBetween })).toBe(1);
+  });
+
+  test('finds a sample by its ID in any case', async () => {
+    expect(await repository.findSampleBySampleId(project.id, 'é-1')).toEqual(older);
+  });
+
+  test('keeps the children of an updated record', async () => {
+    await repository.applyChanges({ save: { projects: [project], samples: [{ ...older, notes: '' }] } });
+
+    expect(await repository.listSamplePhotos(older.id)).toHaveLength(2);
+  });
+
+  test('cascades a project removal to samples and photos', async () => {
+    await repository.applyChanges({ remove: { projects: [project.id] } });
+
+    expect(await repository.getRecord('samples', older.id)).toBeNull();
+    expect(await repository.getRecord('photos', photos[0].id)).toBeNull();
+  });
+
+  test('applies nothing from changes that break the unique ID index', async () => {
+    const save = {
+      projects: [{ ...project, nextSeq: 50 }],
+      samples: [buildSample(project.id, { sampleId: 'A_B' })],
+    };
+
+    await expect(repository.applyChanges({ save })).rejects.toThrow('UNIQUE');
+
+    expect(await repository.getRecord('projects', project.id)).toEqual(project);
+  });
+
+  test('rejects a sample whose project does not exist', async () => {
+    await expect(repository.applyChanges({ save: { samples: [buildSample('unknown')] } })).rejects.toThrow(
+      'FOREIGN KEY',
+    );
+  });
+
+  test('saves more records than fit in one statement', async () => {
+    const samples = Array.from({ length: 450 }, (_, index) =>
+      buildSample(project.id, { sampleId: `N${index}` }),
+    );
+
+    await repository.applyChanges({ save: { samples } });
+
+    expect(await repository.countSamples({ projectId: project.id })).toBe(452);
+  });
+
+  test('merges settings', async () => {
+    await repository.applyChanges({ settings: { accuracyWarnM: 5, placeLookup: false } });
+    await repository.applyChanges({ settings: { placeLookup: true } });
+
+    expect(await repository.getSettings()).toEqual({ accuracyWarnM: 5, placeLookup: true });
+  });
+});
