@@ -2,11 +2,15 @@ import type { PlatformServices } from '@/types/platform.types';
 
 import { openBlobStore } from './adapters/blobStore';
 import { BrowserDatePicker } from './adapters/BrowserDatePicker';
+import { BrowserMapRenderer } from './adapters/BrowserMapRenderer';
+import { loadBundledAssets } from './adapters/bundledAssets';
 import { deviceControls } from './adapters/deviceControls';
 import { createFileSharer } from './adapters/fileSharer';
 import { createFileStorage } from './adapters/fileStorage';
 import { geolocation } from './adapters/geolocation';
 import { createImageProcessor } from './adapters/imageProcessor';
+import { initializeMapLibrary } from './adapters/mapLibrary';
+import { networkMonitor } from './adapters/networkMonitor';
 import { createPdfRenderer } from './adapters/pdfRenderer';
 import { photoPicker } from './adapters/photoPicker';
 import { createRepository } from './adapters/repository';
@@ -15,6 +19,7 @@ import { reverseGeocoder } from './adapters/reverseGeocoder';
 export async function createBrowserPlatform(): Promise<PlatformServices> {
   const blobStore = await openBlobStore();
   const fileStorage = createFileStorage(blobStore);
+  const [bundledAssets] = await Promise.all([loadBundledAssets(fileStorage), initializeMapLibrary()]);
   return {
     repository: createRepository(blobStore),
     fileStorage,
@@ -25,6 +30,9 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     fileSharer: createFileSharer(blobStore),
     reverseGeocoder,
     device: deviceControls,
+    networkMonitor,
+    bundledAssets,
+    MapRenderer: BrowserMapRenderer,
     DatePicker: BrowserDatePicker,
   };
 }

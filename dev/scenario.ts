@@ -3,6 +3,7 @@ export const SCENARIO_VALUES = {
   gps: ['denied', 'disabled', 'approximate', 'none'],
   camera: ['denied'],
   network: ['offline'],
+  tiles: ['unreadable'],
   storage: ['full'],
   database: ['unavailable', 'full'],
   seed: ['demo', 'large'],
@@ -12,6 +13,8 @@ export const SCENARIO_VALUES = {
 
 /** The URL parameters of the simulated position, with their defaults. */
 export const DEFAULT_POSITION = { lat: -30.749148, lon: 121.465318, accuracy: 4 };
+
+const CHANGE_EVENT_TYPE = 'scenariochange';
 
 export type ScenarioName = keyof typeof SCENARIO_VALUES;
 export type ScenarioValue<Name extends ScenarioName> = (typeof SCENARIO_VALUES)[Name][number];
@@ -42,4 +45,11 @@ export function setUrlParameter(name: ScenarioName | PositionParameter, value: s
   if (value === '') url.searchParams.delete(name);
   else url.searchParams.set(name, value);
   window.parent.history.replaceState(null, '', url);
+  window.parent.dispatchEvent(new Event(CHANGE_EVENT_TYPE));
+}
+
+/** Calls `onChange` after each `setUrlParameter`. Returns a function that removes the listener. */
+export function watchScenarios(onChange: () => void): () => void {
+  window.parent.addEventListener(CHANGE_EVENT_TYPE, onChange);
+  return () => window.parent.removeEventListener(CHANGE_EVENT_TYPE, onChange);
 }

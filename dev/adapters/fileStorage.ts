@@ -1,4 +1,4 @@
-import type { FileStorage, FileWriter, StoredFile } from '@/types/fileStorage.types';
+import type { FileReader, FileStorage, FileWriter, StoredFile } from '@/types/fileStorage.types';
 
 import { getScenario } from '../scenario';
 import type { BlobStore } from './blobStore';
@@ -22,6 +22,20 @@ export function createFileStorage(blobStore: BlobStore): FileStorage {
     resolveUri: (path) => (blobStore.findBlob(path) ? blobStore.getObjectUrl(path) : MISSING_FILE_URI),
     getFileSize: async (path) => blobStore.findBlob(path)?.size ?? null,
     readFile: async (path) => new Uint8Array(await blobStore.getBlob(path).arrayBuffer()),
+
+    async openReader(path): Promise<FileReader> {
+      if (getScenario('tiles') === 'unreadable' && path.endsWith('.pmtiles')) {
+        throw new Error(`EIO: input/output error: ${path}`);
+      }
+      const blob = blobStore.getBlob(path);
+      return {
+        sizeBytes: blob.size,
+        read: async (offset, length) =>
+          new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+        // A Blob has no handle to release.
+        close: async () => {},
+      };
+    },
 
     async openWriter(path): Promise<FileWriter> {
       const chunks: BlobPart[] = [];

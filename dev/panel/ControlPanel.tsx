@@ -38,6 +38,7 @@ export function ControlPanel(): ReactElement {
       />
       <ScenarioSelect name="camera" label="Camera" optionLabels={{ denied: 'Permission denied' }} />
       <ScenarioSelect name="network" label="Network" optionLabels={{ offline: 'Offline' }} />
+      <ScenarioSelect name="tiles" label="Map tiles" optionLabels={{ unreadable: 'Unreadable' }} />
       <ScenarioSelect name="storage" label="File storage" optionLabels={{ full: 'Full' }} />
       <ScenarioSelect
         name="database"
