@@ -4,12 +4,15 @@ import { createSqlRepository } from '@/services/storage/sqlRepository';
 import type { PlatformServices } from '@/types/platform.types';
 
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { bundledAssets } from './bundledAssets';
 import { createDeviceControls } from './deviceControls';
 import { fileSharer } from './fileSharer';
 import { fileStorage } from './fileStorage';
 import { geolocation } from './geolocation';
 import { imageProcessor } from './imageProcessor';
 import { IosDatePicker } from './IosDatePicker';
+import { NativeMapRenderer } from './NativeMapRenderer';
+import { createNetworkMonitor } from './networkMonitor';
 import { pdfRenderer } from './pdfRenderer';
 import { photoPicker } from './photoPicker';
 import { openSqliteConnection } from './sqliteConnection';
@@ -26,6 +29,9 @@ export function createNativePlatform(): PlatformServices {
     // The system geocoders use the network, and the app makes no network request.
     reverseGeocoder: null,
     device: createDeviceControls(),
+    networkMonitor: createNetworkMonitor(),
+    bundledAssets,
+    MapRenderer: NativeMapRenderer,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
   };
 }

@@ -25,6 +25,19 @@ export const fileStorage: FileStorage = {
 
   readFile: async (path) => new File(getDocumentUri(path)).bytes(),
 
+  async openReader(path) {
+    const file = new File(getDocumentUri(path));
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      sizeBytes: file.size,
+      async read(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      close: async () => handle.close(),
+    };
+  },
+
   async openWriter(path) {
     const file = new File(getDocumentUri(path));
     // iOS cannot open a file that does not exist.

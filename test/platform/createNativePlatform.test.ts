@@ -1,9 +1,15 @@
+import './support/mockMapLibre';
+
 import { Platform } from 'react-native';
 
 import { AndroidDatePicker } from '@/platform/AndroidDatePicker';
 import { createNativePlatform } from '@/platform/createNativePlatform';
 import { IosDatePicker } from '@/platform/IosDatePicker';
 
+jest.mock('@/assets/tiles/world.pmtiles', () => 1);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'AU' }] }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));

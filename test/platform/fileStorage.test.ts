@@ -54,6 +54,34 @@ test('reads the bytes of a file', async () => {
   expect([...(await fileStorage.readFile('a.txt'))]).toEqual([65, 66]);
 });
 
+test('reads ranges in any order', async () => {
+  await writeChunks('a.txt', 'ABCDE');
+  const reader = await fileStorage.openReader('a.txt');
+
+  expect([...(await reader.read(3, 2))]).toEqual([68, 69]);
+  expect([...(await reader.read(0, 1))]).toEqual([65]);
+});
+
+test('shortens a range at the end of the file', async () => {
+  await writeChunks('a.txt', 'ABC');
+  const reader = await fileStorage.openReader('a.txt');
+
+  expect(reader.sizeBytes).toBe(3);
+  expect([...(await reader.read(2, 10))]).toEqual([67]);
+});
+
+test('rejects a read after close', async () => {
+  await writeChunks('a.txt', 'ABC');
+  const reader = await fileStorage.openReader('a.txt');
+  await reader.close();
+
+  await expect(reader.read(0, 1)).rejects.toThrow('closed');
+});
+
+test('rejects opening a reader on a missing file', async () => {
+  await expect(fileStorage.openReader('missing.txt')).rejects.toThrow('does not exist');
+});
+
 test('rejects reading a missing file', async () => {
   await expect(fileStorage.readFile('missing.txt')).rejects.toThrow('does not exist');
 });
