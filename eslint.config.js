@@ -11,7 +11,7 @@ const NATIVE_MODULES = [
   '!expo-splash-screen',
   '!expo-status-bar',
   '@react-native-community/*',
-  '@maplibre/*',
+  '@maplibre/maplibre-react-native',
 ];
 
 /** Forbids imports from `forbiddenLayers`, from dev/ and test/, and of `forbiddenPackages`. */

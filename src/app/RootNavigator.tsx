@@ -10,6 +10,7 @@ import { AboutScreen } from './screens/AboutScreen';
 import { CaptureScreen } from './screens/CaptureScreen';
 import { EditSampleScreen } from './screens/EditSampleScreen';
 import { ExportScreen } from './screens/ExportScreen';
+import { MapScreen } from './screens/MapScreen';
 import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
 import { ProjectDetailScreen } from './screens/ProjectDetailScreen';
 import { SampleDetailScreen } from './screens/SampleDetailScreen';
@@ -28,6 +29,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="SampleDetail" component={SampleDetailScreen} />
         <Stack.Screen name="EditSample" component={EditSampleScreen} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Map" component={MapScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>

@@ -32,7 +32,7 @@ export function useSaveSample(store: SampleFormStore): SaveState {
     if (isClosed) return;
     const liveFix = store.tracker.store.getState().fix;
     const storedPosition = await services.repository.getRecord('samples', form.sampleUuid);
-    const request = await confirmSaveRequest(dialogs, { form, liveFix, storedPosition });
+    const request = await confirmSaveRequest(services, dialogs, { form, liveFix, storedPosition });
     if (!request) return;
 
     const sample = await saveSample(services, request).catch((error: unknown) => {

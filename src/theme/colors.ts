@@ -30,6 +30,16 @@ export const colors = {
   illustrationAqua: '#219DBB',
 } as const;
 
+export const mapColors = {
+  land: '#EFE9DA',
+  water: '#C3DEEA',
+  coast: '#8FB4C4',
+  border: '#B9B09A',
+  plainGround: '#EDF1F3',
+  gridLine: 'rgba(2, 48, 71, 0.2)',
+  labelGround: 'rgba(255, 255, 255, 0.88)',
+} as const;
+
 export const sampleTypeColors: Record<SampleType, string> = {
   soil: '#9A5B13',
   rock: '#6A4C93',

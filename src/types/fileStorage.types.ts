@@ -4,6 +4,13 @@ export interface StoredFile {
   modifiedAtMs: number;
 }
 
+export interface FileReader {
+  sizeBytes: number;
+  /** Returns fewer than `length` bytes only at the end of the file. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
 export interface FileWriter {
   /** Appends `bytes`. The caller may reuse the array once the promise resolves. */
   write(bytes: Uint8Array): Promise<void>;
@@ -21,6 +28,8 @@ export interface FileStorage {
   getFileSize(path: string): Promise<number | null>;
   /** Rejects when the file does not exist. */
   readFile(path: string): Promise<Uint8Array>;
+  /** Rejects when the file does not exist. */
+  openReader(path: string): Promise<FileReader>;
   openWriter(path: string): Promise<FileWriter>;
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Does nothing when the file does not exist. */

@@ -7,6 +7,8 @@ export type RootStackParamList = {
   SampleDetail: { sampleUuid: string };
   EditSample: { sampleUuid: string };
   PhotoViewer: { sampleUuid: string; photoIndex: number };
+  /** `focus` is a new object for each request, so that the same sample can be focused twice. */
+  Map: { projectId: string; focus?: { sampleUuid: string } };
   Export: { projectId: string };
   About: undefined;
 };

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { FileStorage } from './fileStorage.types';
 import type { Coordinates } from './geo.types';
 import type { LocationPermission, PositionReading } from './location.types';
+import type { MapRendererProps } from './map.types';
 import type { ImageSize, PhotoPickResult } from './photo.types';
 import type { SurveyRepository } from './repository.types';
 
@@ -62,6 +63,16 @@ export interface ReverseGeocoder {
   lookUpPlaceName(coordinates: Coordinates): Promise<string | null>;
 }
 
+export interface NetworkMonitor {
+  /** Reports the current state soon after the call, then each change. Makes no request. */
+  watchConnection(onChange: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface BundledAssets {
+  /** Copies the world tile set that ships with the app to `targetPath`, replacing any file there. */
+  copyWorldTiles(targetPath: string): Promise<void>;
+}
+
 export type HapticKind = 'success' | 'error';
 
 export interface DeviceControls {
@@ -93,5 +104,9 @@ export interface PlatformServices {
   /** Null where no place-name provider exists. */
   reverseGeocoder: ReverseGeocoder | null;
   device: DeviceControls;
+  networkMonitor: NetworkMonitor;
+  bundledAssets: BundledAssets;
+  /** Fills its parent. */
+  MapRenderer: ComponentType<MapRendererProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,3 +1,5 @@
+import type { Coordinates } from './geo.types';
+
 export interface Project {
   id: string;
   name: string;
@@ -13,4 +15,9 @@ export interface Project {
 export interface ProjectSummary extends Project {
   sampleCount: number;
   photoCount: number;
+}
+
+export interface ProjectOverview extends ProjectSummary {
+  /** An even spread of the project's samples, for the plot on its card. */
+  plotPoints: Coordinates[];
 }

@@ -1,7 +1,7 @@
 import type { ExportJob } from './export.types';
 import type { Photo } from './photo.types';
 import type { Project, ProjectSummary } from './project.types';
-import type { Sample, SampleLogEntry } from './sample.types';
+import type { Sample, SampleLogEntry, SamplePoint } from './sample.types';
 import type { Settings } from './settings.types';
 
 /** The record type of each table. */
@@ -45,6 +45,8 @@ export interface SurveyRepository {
   getProjectSummary(projectId: string): Promise<ProjectSummary | null>;
   /** Oldest capture first. */
   listSamples(projectId: string): Promise<Sample[]>;
+  /** With a `limit`, those with the lowest `id`: UUIDs are random, so that is an even spread. */
+  listSamplePoints(projectId: string, limit?: number): Promise<SamplePoint[]>;
   /** Newest capture first. */
   listSampleLog(query: SampleLogQuery): Promise<SampleLogEntry[]>;
   countSamples(filter: SampleFilter): Promise<number>;

@@ -37,6 +37,9 @@ export interface Sample extends SamplePosition {
   updatedAt: string;
 }
 
+/** What a map needs of a sample. */
+export type SamplePoint = Pick<Sample, 'id' | 'sampleId' | 'type' | 'lat' | 'lon'>;
+
 export interface SampleLogEntry extends Sample {
   photoCount: number;
   /** `fileUri` of the sample's first photo. */

@@ -17,3 +17,17 @@ export function groupByKey<Item, Key>(items: readonly Item[], getKey: (item: Ite
   }
   return groups;
 }
+
+/** The first item with the lowest key. */
+export function findMinimum<Item>(items: readonly Item[], getKey: (item: Item) => number): Item | undefined {
+  let minimumItem: Item | undefined;
+  let minimumKey = Infinity;
+  for (const item of items) {
+    const key = getKey(item);
+    if (key < minimumKey) {
+      minimumItem = item;
+      minimumKey = key;
+    }
+  }
+  return minimumItem;
+}

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakeImageProcessor } from './fakeImageProcessor';
+import { createFakeMapRenderer, createFakeNetworkMonitor } from './fakeMap';
 import { createMemoryFileStorage } from './memoryFileStorage';
 import { createMemoryRepository } from './memoryRepository';
 import { createScriptedGeolocation } from './scriptedGeolocation';
+import { buildPmtilesFile } from './tileFiles';
 
 export function createFakePlatform(overrides = {}) {
   const fileStorage = createMemoryFileStorage();
@@ -34,6 +36,9 @@ export function createFakePlatform(overrides = {}) {
       playHaptic: jest.fn(async () => {}),
       openSystemSettings: jest.fn(async () => {}),
     },
+    networkMonitor: createFakeNetworkMonitor(),
+    bundledAssets: { copyWorldTiles: jest.fn(async (path) => fileStorage.putFile(path, buildPmtilesFile())) },
+    MapRenderer: createFakeMapRenderer(),
     DatePicker: jest.fn(() => null),
     ...overrides,
   };

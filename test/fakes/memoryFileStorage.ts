@@ -26,6 +26,15 @@ export function createMemoryFileStorage() {
     getFileSize: async (path) => files.get(path)?.bytes.length ?? null,
     readFile: async (path) => new Uint8Array(getFile(path).bytes),
 
+    async openReader(path) {
+      const { bytes } = getFile(path);
+      return {
+        sizeBytes: bytes.length,
+        read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
+        close: async () => {},
+      };
+    },
+
     async openWriter(path) {
       storage.putFile(path, new Uint8Array());
       return {

@@ -74,6 +74,11 @@ export function createMemoryRepository(): SurveyRepository {
     getProjectSummary: async (projectId) => listSummaries().find(({ id }) => id === projectId) ?? null,
     listSamples: async (projectId) => filterSamples({ projectId }),
 
+    listSamplePoints: async (projectId, limit) =>
+      sortBy(listInProject('samples', projectId), (sample) => sample.id)
+        .slice(0, limit)
+        .map(({ id, sampleId, type, lat, lon }) => ({ id, sampleId, type, lat, lon })),
+
     listSampleLog: async (query) =>
       filterSamples(query)
         .reverse()

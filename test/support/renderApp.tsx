@@ -44,3 +44,15 @@ export async function openEdit(testContext, sample) {
   await pressControl('Edit');
   await screen.findByLabelText('Sample ID');
 }
+
+export async function layOutMap() {
+  const layout = { width: 390, height: 700 };
+  fireEvent(await screen.findByTestId('map-area'), 'layout', { nativeEvent: { layout } });
+  await flushUpdates();
+}
+
+export async function openMap(testContext) {
+  await openProject(testContext);
+  await pressControl('Map');
+  await layOutMap();
+}

@@ -13,6 +13,8 @@ import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
 const CREDITS = [
+  { name: 'World map', terms: 'Made with Natural Earth, public domain' },
+  { name: 'MapLibre, PMTiles, supercluster', terms: 'BSD and ISC Licenses' },
   { name: 'EGM96 geoid', terms: 'NGA and NASA, public domain' },
   { name: 'Roboto Slab, Material Icons', terms: 'Google, Apache License 2.0' },
   { name: 'React Native, Expo, React Navigation, zustand', terms: 'MIT License' },

@@ -67,6 +67,13 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'Proj
         <Row style={styles.actions}>
           <Button
             variant="secondary"
+            icon="map"
+            label="Map"
+            onPress={() => navigation.navigate('Map', { projectId })}
+            style={styles.sideAction}
+          />
+          <Button
+            variant="secondary"
             icon="ios-share"
             label="Export"
             onPress={() => navigation.navigate('Export', { projectId })}

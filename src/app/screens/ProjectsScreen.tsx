@@ -13,14 +13,15 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useProjectMenu } from '@/hooks/useProjectMenu';
 import { useQuery } from '@/hooks/useQuery';
+import { listProjectOverviews } from '@/services/projects/projects';
 import { contentColumn, spacing } from '@/theme/metrics';
 
 export function ProjectsScreen(): ReactElement {
   const navigation = useNavigation();
-  const { repository } = useServices();
+  const services = useServices();
   const { showDialog } = useDialogs();
   const showProjectMenu = useProjectMenu();
-  const query = useQuery(useCallback(() => repository.listProjectSummaries(), [repository]));
+  const query = useQuery(useCallback(() => listProjectOverviews(services), [services]));
   const projects = query.data;
 
   const openProject = (projectId: string): void => navigation.navigate('ProjectDetail', { projectId });

@@ -63,7 +63,12 @@ export function SampleDetailScreen({ navigation, route }: RootScreenProps<'Sampl
             onSelect={(photoIndex) => navigation.navigate('PhotoViewer', { sampleUuid, photoIndex })}
           />
         )}
-        <SampleLocationCard sample={sample} />
+        <SampleLocationCard
+          sample={sample}
+          onMapPress={() =>
+            navigation.navigate('Map', { projectId: sample.projectId, focus: { sampleUuid } }, { pop: true })
+          }
+        />
         <SampleFieldCards detail={query.data} />
       </ScreenContent>
       <ActionBar>

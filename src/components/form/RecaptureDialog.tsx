@@ -9,9 +9,9 @@ import { LocationAccessBanner } from '@/components/location/LocationAccessBanner
 import { PositionComparison } from '@/components/location/PositionComparison';
 import { ConfirmActions } from '@/components/modals/ConfirmActions';
 import { Dialog } from '@/components/modals/Dialog';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useLiveFix } from '@/hooks/useLiveFix';
 import { usePositionTracker } from '@/hooks/usePositionTracker';
-import { convertFixToPosition, isFixStale } from '@/services/location/fixRules';
+import { convertFixToPosition } from '@/services/location/fixRules';
 import { colors } from '@/theme/colors';
 import type { SamplePosition } from '@/types/sample.types';
 import { formatLength, measureDistanceM } from '@/utils/geometry';
@@ -24,9 +24,9 @@ interface RecaptureDialogProps {
 
 export function RecaptureDialog({ oldPosition, onAccept, onClose }: RecaptureDialogProps): ReactElement {
   const tracker = usePositionTracker({ isEnabled: true, shouldRequestPermission: true });
-  const { fix, access } = useStore(tracker.store);
-  const nowMs = useCurrentTime();
-  const currentFix = fix && !isFixStale(fix, nowMs) ? fix : null;
+  const access = useStore(tracker.store, (state) => state.access);
+  const { fix, isStale } = useLiveFix(tracker);
+  const currentFix = isStale ? null : fix;
 
   function acceptFix(): void {
     if (currentFix) onAccept(convertFixToPosition(currentFix));

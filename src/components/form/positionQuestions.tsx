@@ -3,7 +3,9 @@ import type { Dialogs } from '@/hooks/useDialogs';
 import { decideFixToStore, type FixDecision } from '@/services/location/captureFix';
 import { convertFixToPosition } from '@/services/location/fixRules';
 import { getEnteredPosition } from '@/services/samples/formValidation';
+import { detectOutlier } from '@/services/samples/positionOutlier';
 import { listDisplacedPhotos, type SaveRequest } from '@/services/samples/saveSample';
+import type { ServiceContext } from '@/services/serviceContext';
 import type { PositionFix } from '@/types/location.types';
 import type { SamplePosition } from '@/types/sample.types';
 import type { SampleForm } from '@/types/sampleForm.types';
@@ -56,6 +58,33 @@ async function choosePosition(
   return fix && convertFixToPosition(fix);
 }
 
+async function confirmManualPosition(
+  context: ServiceContext,
+  { askQuestion }: Dialogs,
+  form: SampleForm,
+  position: SamplePosition,
+): Promise<SamplePosition | null> {
+  const outlier = await detectOutlier(context, form, position);
+  if (!outlier) return position;
+  const { distanceM, correction } = outlier;
+  const suggestions = correction
+    ? [{ label: correction.label, position: { ...position, ...correction.coordinates } }]
+    : [];
+  return askQuestion({
+    title: 'Is this position right?',
+    message: `It is ${formatLength(distanceM)} from the nearest sample in this project.`,
+    details: <PositionComparison positions={[{ label: 'As typed', position }, ...suggestions]} />,
+    answers: [
+      ...suggestions.map((suggestion) => ({
+        value: suggestion.position,
+        label: 'Use the corrected position',
+      })),
+      { value: position, label: 'Save as typed', variant: 'secondary' },
+    ],
+    dismissLabel: 'Keep editing',
+  });
+}
+
 function askToMovePhotos({ askQuestion }: Dialogs, photoCount: number): Promise<boolean | null> {
   return askQuestion({
     title: 'Move the photos too?',
@@ -76,10 +105,13 @@ interface SaveCandidates {
 
 /** Asks whatever the position needs before Save. Null when the user cancels. */
 export async function confirmSaveRequest(
+  context: ServiceContext,
   dialogs: Dialogs,
   { form, liveFix, storedPosition }: SaveCandidates,
 ): Promise<SaveRequest | null> {
-  const position = await choosePosition(dialogs, form, liveFix);
+  let position = await choosePosition(dialogs, form, liveFix);
+  const isNewlyTyped = position?.positionSource === 'manual' && position !== form.fixedPosition;
+  if (position && isNewlyTyped) position = await confirmManualPosition(context, dialogs, form, position);
   if (!position) return null;
 
   const isCorrected = storedPosition !== null && !areCoordinatesEqual(storedPosition, position);

@@ -7,12 +7,14 @@ import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
-import type { ProjectSummary } from '@/types/project.types';
+import type { ProjectOverview } from '@/types/project.types';
 import { formatDay } from '@/utils/displayTime';
 import { formatCount } from '@/utils/text';
 
+import { ProjectPlot } from './ProjectPlot';
+
 interface ProjectCardProps {
-  project: ProjectSummary;
+  project: ProjectOverview;
   onPress: () => void;
   onMenuPress: () => void;
 }
@@ -21,6 +23,7 @@ export function ProjectCard({ project, onPress, onMenuPress }: ProjectCardProps)
   return (
     <Card tone="onPrimary" style={styles.card}>
       <Touchable onPress={onPress} style={styles.body}>
+        <ProjectPlot points={project.plotPoints} />
         <View style={styles.labels}>
           <AppText variant="heading" color={colors.textOnPrimary} numberOfLines={2}>
             {project.name}

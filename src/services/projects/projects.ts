@@ -3,10 +3,12 @@ import type { ServiceContext } from '@/services/serviceContext';
 import { RecordNotFoundError, requireRecord } from '@/services/storage/requireRecord';
 import { getProjectExportDirectory } from '@/services/storage/storagePaths';
 import { TEXT_LIMITS, checkTextLength } from '@/services/textLimits';
-import type { Project, ProjectSummary } from '@/types/project.types';
+import type { Project, ProjectOverview, ProjectSummary } from '@/types/project.types';
 import type { FieldErrors } from '@/types/validation.types';
 import { UserFacingError, logError } from '@/utils/errors';
 import { cleanOptionalText, cleanText, normalizeKey } from '@/utils/text';
+
+const MAX_PLOT_POINT_COUNT = 120;
 
 /** As typed. */
 export type ProjectInput = Record<'name' | 'site' | 'idPrefix', string>;
@@ -65,6 +67,16 @@ export async function loadProjectSummary(
   const summary = await repository.getProjectSummary(projectId);
   if (!summary) throw new RecordNotFoundError();
   return summary;
+}
+
+export async function listProjectOverviews({ repository }: ServiceContext): Promise<ProjectOverview[]> {
+  const summaries = await repository.listProjectSummaries();
+  return Promise.all(
+    summaries.map(async (summary) => ({
+      ...summary,
+      plotPoints: await repository.listSamplePoints(summary.id, MAX_PLOT_POINT_COUNT),
+    })),
+  );
 }
 
 export function isDeletionConfirmed(project: Project, typedName: string): boolean {

@@ -100,6 +100,13 @@ export function createSqlRepository(
     listSamples: (projectId) =>
       selectRecords('samples', 'WHERE projectId = ? ORDER BY capturedAt, id', [projectId]),
 
+    listSamplePoints(projectId, limit) {
+      const sql = 'SELECT id, sampleId, type, lat, lon FROM samples WHERE projectId = ?';
+      return limit === undefined
+        ? queryRows(sql, [projectId])
+        : queryRows(`${sql} ORDER BY id LIMIT ?`, [projectId, limit]);
+    },
+
     listSampleLog(query) {
       const { condition, parameters } = buildSampleCondition(query);
       return selectRecords<'samples', SampleLogEntry>(

@@ -1,6 +1,8 @@
 export const PHOTO_DIRECTORY = 'photos';
 export const TEMPORARY_DIRECTORY = 'tmp';
 export const EXPORT_DIRECTORY = 'exports';
+/** The version in the name makes an update with new tiles copy them again. */
+export const WORLD_TILES_PATH = 'basemap/world-v1.pmtiles';
 
 export function getPhotoPath(photoId: string): string {
   return `${PHOTO_DIRECTORY}/${photoId}.jpg`;

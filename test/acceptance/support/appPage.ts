@@ -46,6 +46,10 @@ export class AppPage {
     return this.getText(title).click();
   }
 
+  tapMapCenter() {
+    return this.page.getByTestId('map-area').filter({ visible: true }).click();
+  }
+
   async createProject(name = 'North Ridge', idPrefix = 'SS-') {
     await this.tap(/^Create( project)?$/);
     await this.fillFields({ 'Project name': name, 'Sample ID prefix': idPrefix });

@@ -2,11 +2,14 @@
 // because PDF.js is an ES module that Jest cannot load.
 import { buffer } from 'node:stream/consumers';
 
-import { extractImages, extractText, getDocumentProxy } from 'unpdf';
+import { extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+
+const { OPS } = await getResolvedPDFJS();
 
 const pdf = await getDocumentProxy(new Uint8Array(await buffer(process.stdin)), { verbosity: 0 });
 const pages = [];
 for (const [index, text] of (await extractText(pdf)).text.entries()) {
-  pages.push({ text, imageCount: (await extractImages(pdf, index + 1)).length });
+  const { fnArray: operators } = await (await pdf.getPage(index + 1)).getOperatorList();
+  pages.push({ text, imageCount: operators.filter((operator) => operator === OPS.paintImageXObject).length });
 }
 console.log(JSON.stringify(pages));

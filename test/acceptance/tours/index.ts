@@ -1,4 +1,5 @@
 import { CAPTURE_TOURS } from './captureTours';
+import { MAP_TOURS } from './mapTours';
 import { REVIEW_TOURS } from './reviewTours';
 
-export const TOURS = [...CAPTURE_TOURS, ...REVIEW_TOURS];
+export const TOURS = [...CAPTURE_TOURS, ...REVIEW_TOURS, ...MAP_TOURS];

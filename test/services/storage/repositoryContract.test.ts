@@ -61,6 +61,12 @@ describe.each([
     ]);
   });
 
+  test('limits points to those with the lowest id', async () => {
+    const { id, sampleId, type, lat, lon } = older.id < newer.id ? older : newer;
+
+    expect(await repository.listSamplePoints(project.id, 1)).toEqual([{ id, sampleId, type, lat, lon }]);
+  });
+
   test('limits the log', async () => {
     expect(await listLogIds({ limit: 1 })).toEqual(['a_b']);
   });

@@ -1,0 +1,35 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { useLiveFix } from '@/hooks/useLiveFix';
+import type { PositionTracker } from '@/services/location/positionTracker';
+import { buildUserOverlay } from '@/services/map/overlays';
+import { MAX_ZOOM } from '@/services/map/projection';
+import type { MapOverlay, MapRendererProps } from '@/types/map.types';
+
+interface MapCanvasProps extends Omit<MapRendererProps, 'overlays' | 'maxZoom' | 'isInteractive'> {
+  tracker: PositionTracker;
+  gridOverlay: MapOverlay;
+  /** Drawn above the user's position, which would otherwise hide the sample just taken. */
+  pinOverlays: MapOverlay[];
+}
+
+/** The only part of the map that a GPS update re-renders; it changes the user's overlay and nothing else. */
+export function MapCanvas({
+  tracker,
+  gridOverlay,
+  pinOverlays,
+  ...rendererProps
+}: MapCanvasProps): ReactElement {
+  const { MapRenderer } = useServices();
+  const { fix, isStale } = useLiveFix(tracker);
+  const userOverlay = useMemo(() => buildUserOverlay(fix, isStale), [fix, isStale]);
+  return (
+    <MapRenderer
+      {...rendererProps}
+      isInteractive
+      maxZoom={MAX_ZOOM}
+      overlays={[gridOverlay, userOverlay, ...pinOverlays]}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { useCallback, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+
+import { PinLabelView } from '@/components/map/PinLabelView';
+import { createPinGrouper } from '@/services/map/clustering';
+import { buildPinOverlay, buildSelectionOverlay } from '@/services/map/overlays';
+import { buildPinLabels } from '@/services/map/pinLabels';
+import { resolveTap } from '@/services/map/pinSelection';
+import { SAMPLE_TYPE_LABELS } from '@/services/samples/sampleLabels';
+import type { MapStore } from '@/stores/mapStore';
+import type { Coordinates } from '@/types/geo.types';
+import type { MapCamera, MapMarker, MapOverlay, MapViewport } from '@/types/map.types';
+import type { SamplePoint } from '@/types/sample.types';
+import { formatCount } from '@/utils/text';
+
+import { useDialogs } from './useDialogs';
+
+const LABEL_FONT_SIZE = 12;
+const MAX_LABEL_FONT_SCALE = 1.5;
+
+interface MapPinsOptions {
+  store: MapStore;
+  points: SamplePoint[];
+  viewport: MapViewport;
+  moveCamera: (camera: MapCamera) => void;
+}
+
+interface MapPins {
+  overlays: MapOverlay[];
+  markers: MapMarker[];
+  selectedPoint: SamplePoint | undefined;
+  handleTap: (coordinates: Coordinates) => void;
+}
+
+/** The clustered pins of the view, their labels, and what tapping them does. */
+export function useMapPins({ store, points, viewport, moveCamera }: MapPinsOptions): MapPins {
+  const { showMenu } = useDialogs();
+  const fontSize =
+    LABEL_FONT_SIZE * Math.min(MAX_LABEL_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
+  const selectedId = useStore(store, (state) => state.selectedId);
+  const areNamesVisible = useStore(store, (state) => state.areLabelsVisible);
+
+  const groupPins = useMemo(() => createPinGrouper(points), [points]);
+  const groups = useMemo(() => groupPins(viewport), [groupPins, viewport]);
+  const pinOverlay = useMemo(() => buildPinOverlay(groups), [groups]);
+  const selectedPoint = useMemo(() => points.find((point) => point.id === selectedId), [points, selectedId]);
+  const overlays = useMemo(
+    () => [pinOverlay, buildSelectionOverlay(selectedPoint)],
+    [pinOverlay, selectedPoint],
+  );
+
+  const handleTap = useCallback(
+    (coordinates: Coordinates) => {
+      const action = resolveTap(groups, viewport, coordinates);
+      store.setState({ selectedId: action.kind === 'select' ? action.point.id : null });
+      if (action.kind === 'zoom') moveCamera(action.camera);
+      if (action.kind !== 'list') return;
+      const items = action.points.map((point) => ({
+        label: point.sampleId,
+        description: SAMPLE_TYPE_LABELS[point.type],
+        icon: 'place' as const,
+        onPress: () => store.setState({ selectedId: point.id }),
+      }));
+      items.sort((first, second) => first.label.localeCompare(second.label, 'en', { numeric: true }));
+      showMenu(`${formatCount(items.length, 'sample')} here`, items);
+    },
+    [groups, moveCamera, showMenu, store, viewport],
+  );
+
+  const markers = useMemo(
+    () =>
+      buildPinLabels(groups, viewport, { fontSize, areNamesVisible, selectedId }).map((label) => ({
+        id: label.id,
+        coordinates: label.coordinates,
+        offset: label.offset,
+        element: <PinLabelView label={label} fontSize={fontSize} />,
+        onPress: () => handleTap(label.coordinates),
+      })),
+    [areNamesVisible, fontSize, groups, handleTap, selectedId, viewport],
+  );
+
+  return { overlays, markers, selectedPoint, handleTap };
+}

@@ -1,0 +1,56 @@
+import type { ExpressionSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+
+import { mapColors } from '@/theme/colors';
+
+// The world tiles end at zoom 6. Beyond these zooms their coastline is kilometres off, so they fade to plain land.
+const FADE_START_ZOOM = 7.5;
+export const WORLD_TILES_HIDDEN_ZOOM = 9;
+
+function fadeWithZoom(from: number | string, to: number | string): ExpressionSpecification {
+  return ['interpolate', ['linear'], ['zoom'], FADE_START_ZOOM, from, WORLD_TILES_HIDDEN_ZOOM, to];
+}
+
+/** With no `worldTilesUrl`, a plain ground with no source. The style has no glyphs, so it must have no symbol layer. */
+export function buildMapStyle(worldTilesUrl: string | null): StyleSpecification {
+  if (worldTilesUrl === null) {
+    return {
+      version: 8,
+      sources: {},
+      layers: [{ id: 'ground', type: 'background', paint: { 'background-color': mapColors.plainGround } }],
+    };
+  }
+  const worldLayer = { source: 'world', maxzoom: WORLD_TILES_HIDDEN_ZOOM };
+  return {
+    version: 8,
+    sources: { world: { type: 'vector', url: worldTilesUrl } },
+    layers: [
+      // The file has no ocean tiles, so the background is the water.
+      {
+        id: 'ground',
+        type: 'background',
+        paint: { 'background-color': fadeWithZoom(mapColors.water, mapColors.land) },
+      },
+      {
+        ...worldLayer,
+        id: 'land',
+        type: 'fill',
+        'source-layer': 'land',
+        paint: { 'fill-color': mapColors.land },
+      },
+      {
+        ...worldLayer,
+        id: 'borders',
+        type: 'line',
+        'source-layer': 'borders',
+        paint: { 'line-color': mapColors.border, 'line-opacity': fadeWithZoom(1, 0) },
+      },
+      {
+        ...worldLayer,
+        id: 'coast',
+        type: 'line',
+        'source-layer': 'coast',
+        paint: { 'line-color': mapColors.coast, 'line-opacity': fadeWithZoom(1, 0) },
+      },
+    ],
+  };
+}

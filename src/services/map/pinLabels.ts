@@ -1,0 +1,80 @@
+import type { Coordinates } from '@/types/geo.types';
+import type { MapViewport, ScreenPoint, ViewSize } from '@/types/map.types';
+import type { SamplePoint } from '@/types/sample.types';
+
+import type { PinGroup } from './clustering';
+import { isInsideView, placeLabels } from './labelPlacement';
+import { PIN_OUTER_RADIUS, getClusterRadius } from './overlays';
+import { measureScreenDistance, projectToScreen } from './projection';
+
+// Each label is a native view. With the grid's own labels, the map stays under 80.
+export const MAX_PIN_LABEL_COUNT = 60;
+
+export interface PinLabel extends ViewSize {
+  id: string;
+  kind: 'count' | 'name';
+  text: string;
+  coordinates: Coordinates;
+  offset: ScreenPoint;
+}
+
+interface LabelOptions {
+  fontSize: number;
+  areNamesVisible: boolean;
+  selectedId: string | null;
+}
+
+/** The counts of the clusters in view, then as many sample IDs as fit: the selected one first, then from the centre out. */
+export function buildPinLabels(
+  groups: PinGroup<SamplePoint>[],
+  viewport: MapViewport,
+  { fontSize, areNamesVisible, selectedId }: LabelOptions,
+): PinLabel[] {
+  const viewCenter = { x: viewport.width / 2, y: viewport.height / 2 };
+  const visiblePins = groups
+    .map((group) => {
+      const point = projectToScreen(viewport, group);
+      const priority = group.id === selectedId ? -1 : measureScreenDistance(point, viewCenter);
+      return { group, point, priority, text: group.members[0].sampleId };
+    })
+    .filter(({ point }) => isInsideView(point, viewport))
+    .sort((first, second) => first.priority - second.priority);
+
+  const countLabels = visiblePins
+    .filter(({ group }) => group.members.length > 1)
+    .slice(0, MAX_PIN_LABEL_COUNT)
+    .map(({ group }): PinLabel => {
+      const diameter = 2 * getClusterRadius(group.members.length);
+      const text = String(group.members.length);
+      return {
+        id: `count-${group.id}`,
+        kind: 'count',
+        text,
+        coordinates: group,
+        offset: { x: 0, y: 0 },
+        width: diameter,
+        height: diameter,
+      };
+    });
+
+  const nameLabels = placeLabels(
+    visiblePins.filter(
+      ({ group }) => group.members.length === 1 && (areNamesVisible || group.id === selectedId),
+    ),
+    {
+      view: viewport,
+      fontSize,
+      pinRadius: PIN_OUTER_RADIUS,
+      pinPoints: visiblePins.map(({ point }) => point),
+      maxCount: MAX_PIN_LABEL_COUNT - countLabels.length,
+    },
+  ).map(({ candidate: { group, text }, ...layout }): PinLabel => ({
+    id: `name-${group.id}`,
+    kind: 'name',
+    text,
+    coordinates: group,
+    ...layout,
+  }));
+
+  return [...countLabels, ...nameLabels];
+}
