@@ -14,7 +14,7 @@ export const SCENARIO_VALUES = {
 /** The URL parameters of the simulated position, with their defaults. */
 export const DEFAULT_POSITION = { lat: -30.749148, lon: 121.465318, accuracy: 4 };
 
-const CHANGE_EVENT_TYPE = 'scenariochange';
+export const CHANGE_EVENT_TYPE = 'scenariochange';
 
 export type ScenarioName = keyof typeof SCENARIO_VALUES;
 export type ScenarioValue<Name extends ScenarioName> = (typeof SCENARIO_VALUES)[Name][number];

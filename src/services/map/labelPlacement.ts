@@ -63,10 +63,11 @@ export function placeLabels<Candidate extends LabelCandidate>(
   candidates: Candidate[],
   { view, fontSize, pinRadius, pinPoints, maxCount }: PlacementOptions,
 ): PlacedLabel<Candidate>[] {
+  const pinBoxSize = 2 * (pinRadius + OTHER_PIN_CLEARANCE);
   const occupiedBoxes: Box[] = pinPoints.map((point) => ({
     ...point,
-    width: 2 * pinRadius,
-    height: 2 * pinRadius,
+    width: pinBoxSize,
+    height: pinBoxSize,
   }));
   const labels: PlacedLabel<Candidate>[] = [];
 

@@ -35,7 +35,7 @@ export function buildMapStyle(worldTilesUrl: string | null): StyleSpecification 
         id: 'land',
         type: 'fill',
         'source-layer': 'land',
-        paint: { 'fill-color': mapColors.land },
+        paint: { 'fill-color': mapColors.land, 'fill-antialias': false },
       },
       {
         ...worldLayer,

@@ -1,5 +1,6 @@
 import type { Browser, BrowserContext, Geolocation, Page, ViewportSize } from 'playwright-core';
 
+import { CHANGE_EVENT_TYPE } from '../../../dev/scenario';
 import { launchChromium } from '../../../dev/server/chromium';
 import { collectBrowserErrors } from './browserErrors';
 
@@ -71,4 +72,5 @@ export async function setScenario(page: Page, name: string, value: string | null
   if (value === null) url.searchParams.delete(name);
   else url.searchParams.set(name, value);
   await page.evaluate((href) => history.replaceState(null, '', href), url.href);
+  await page.evaluate((eventType) => dispatchEvent(new Event(eventType)), CHANGE_EVENT_TYPE);
 }

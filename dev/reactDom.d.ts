@@ -1,6 +1,0 @@
-// react-dom ships no declarations, and the preview uses only this function.
-declare module 'react-dom' {
-  import type { ReactNode, ReactPortal } from 'react';
-
-  export function createPortal(children: ReactNode, container: Element): ReactPortal;
-}
