@@ -5,6 +5,7 @@ import { BrowserDatePicker } from './adapters/BrowserDatePicker';
 import { BrowserMapRenderer } from './adapters/BrowserMapRenderer';
 import { loadBundledAssets } from './adapters/bundledAssets';
 import { deviceControls } from './adapters/deviceControls';
+import { createDocumentPicker } from './adapters/documentPicker';
 import { createFileSharer } from './adapters/fileSharer';
 import { createFileStorage } from './adapters/fileStorage';
 import { geolocation } from './adapters/geolocation';
@@ -25,6 +26,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     fileStorage,
     geolocation,
     photoPicker,
+    documentPicker: createDocumentPicker(fileStorage),
     imageProcessor: createImageProcessor(fileStorage),
     pdfRenderer: createPdfRenderer(fileStorage),
     fileSharer: createFileSharer(blobStore),

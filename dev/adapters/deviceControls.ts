@@ -6,7 +6,8 @@ export const deviceControls: DeviceControls = {
   appVersion: packageManifest.version,
   regionCode: new Intl.Locale(navigator.language).region ?? null,
   generateUuid: () => crypto.randomUUID(),
-  // A browser has neither haptics nor the phone's settings, so these calls are only logged.
+  // The preview has no haptics, system settings or screen timeout, so these calls are only logged.
   playHaptic: async (kind) => console.info(`DeviceControls.playHaptic(${kind})`),
   openSystemSettings: async () => console.info('DeviceControls.openSystemSettings()'),
+  setKeepAwake: async (tag, isActive) => console.info(`DeviceControls.setKeepAwake(${tag}, ${isActive})`),
 };

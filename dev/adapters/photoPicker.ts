@@ -4,23 +4,11 @@ import type { PhotoPicker } from '@/types/platform.types';
 import { renderTexture } from '../demo/texture';
 import { getScenario } from '../scenario';
 import { readExifTags } from './exifTags';
+import { chooseFiles } from './fileChooser';
 
 const CAMERA_IMAGE_SIZE = { widthPx: 4000, heightPx: 3000 };
 
 let capturedPhotoCount = 0;
-
-/** Resolves with no files when the user cancels. */
-function chooseImageFiles(isMultiple: boolean): Promise<File[]> {
-  return new Promise((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/*';
-    input.multiple = isMultiple;
-    input.onchange = () => resolve(Array.from(input.files ?? []));
-    input.oncancel = () => resolve([]);
-    input.click();
-  });
-}
 
 async function toPickedPhoto(file: File): Promise<PickedPhoto> {
   return { uri: URL.createObjectURL(file), exif: await readExifTags(file) };
@@ -34,8 +22,11 @@ export const photoPicker: PhotoPicker = {
   },
 
   async choosePhotos(selectionLimit) {
-    const files = await chooseImageFiles(selectionLimit > 1);
+    const files = await chooseFiles({ accept: 'image/*', isMultiple: selectionLimit > 1 });
     if (files.length === 0) return { status: 'cancelled' };
     return { status: 'picked', photos: await Promise.all(files.map(toPickedPhoto)) };
   },
+
+  // A browser discards the chooser's result when the page closes.
+  getPendingPhotos: async () => [],
 };
