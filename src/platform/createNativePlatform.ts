@@ -6,7 +6,8 @@ import type { PlatformServices } from '@/types/platform.types';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { bundledAssets } from './bundledAssets';
 import { createDeviceControls } from './deviceControls';
-import { fileSharer } from './fileSharer';
+import { documentPicker } from './documentPicker';
+import { createFileSharer } from './fileSharer';
 import { fileStorage } from './fileStorage';
 import { geolocation } from './geolocation';
 import { imageProcessor } from './imageProcessor';
@@ -23,9 +24,10 @@ export function createNativePlatform(): PlatformServices {
     fileStorage,
     geolocation,
     photoPicker,
+    documentPicker,
     imageProcessor,
     pdfRenderer,
-    fileSharer,
+    fileSharer: createFileSharer(),
     // The system geocoders use the network, and the app makes no network request.
     reverseGeocoder: null,
     device: createDeviceControls(),

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 
@@ -20,5 +21,6 @@ export function createDeviceControls(): DeviceControls {
     generateUuid: randomUUID,
     playHaptic: (kind) => notificationAsync(FEEDBACK_TYPES[kind]),
     openSystemSettings: openSettings,
+    setKeepAwake: (tag, isActive) => (isActive ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag)),
   };
 }

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 
 import { createDeviceControls } from '@/platform/deviceControls';
@@ -8,6 +9,7 @@ import { createDeviceControls } from '@/platform/deviceControls';
 jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
@@ -51,4 +53,16 @@ test('opens the system settings', async () => {
   await createDeviceControls().openSystemSettings();
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('activates keep-awake for a tag', async () => {
+  await createDeviceControls().setKeepAwake('backup', true);
+
+  expect(activateKeepAwakeAsync).toHaveBeenLastCalledWith('backup');
+});
+
+test('deactivates keep-awake for a tag', async () => {
+  await createDeviceControls().setKeepAwake('restore', false);
+
+  expect(deactivateKeepAwake).toHaveBeenLastCalledWith('restore');
 });

@@ -5,6 +5,7 @@ import { photoPicker } from '@/platform/photoPicker';
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -114,5 +115,27 @@ describe('choosePhotos', () => {
 
   test('returns cancelled when the user closes the gallery', async () => {
     expect(await photoPicker.choosePhotos(5)).toEqual({ status: 'cancelled' });
+  });
+});
+
+describe('getPendingPhotos', () => {
+  test('returns the photos that Android delivered after destroying the activity', async () => {
+    pickerModule.getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [ANDROID_ASSET] });
+
+    expect(await photoPicker.getPendingPhotos()).toEqual([
+      { uri: ANDROID_ASSET.uri, exif: ANDROID_ASSET.exif },
+    ]);
+  });
+
+  test.each([null, CANCELLED_RESULT])('returns no photos for the result %j', async (result) => {
+    pickerModule.getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await photoPicker.getPendingPhotos()).toEqual([]);
+  });
+
+  test('rejects for an error result', async () => {
+    pickerModule.getPendingResultAsync.mockResolvedValue({ code: 'ERR_READ', message: 'Cannot read file' });
+
+    await expect(photoPicker.getPendingPhotos()).rejects.toThrow('ERR_READ: Cannot read file');
   });
 });
