@@ -6,3 +6,5 @@ import 'exceljs/dist/exceljs.bare.min.js';
 import 'jszip';
 import 'piexif-ts/dist/piexif.js';
 import 'pmtiles';
+
+import '@/services/backup/stageBackup';

@@ -1,4 +1,4 @@
-import type { FileReader, FileStorage, FileWriter, StoredFile } from '@/types/fileStorage.types';
+import type { FileReader, FileStorage, FileWriter } from '@/types/fileStorage.types';
 
 import { getScenario } from '../scenario';
 import type { BlobStore } from './blobStore';
@@ -11,11 +11,11 @@ function assertFreeSpace(path: string): void {
 }
 
 export function createFileStorage(blobStore: BlobStore): FileStorage {
-  function listFiles(directoryPath: string): StoredFile[] {
+  function listFiles(directoryPath: string): string[] {
     return blobStore
       .listRecords()
       .filter(({ path }) => path.startsWith(`${directoryPath}/`))
-      .map(({ path, blob, modifiedAtMs }) => ({ path, sizeBytes: blob.size, modifiedAtMs }));
+      .map(({ path }) => path);
   }
 
   return {
@@ -54,9 +54,11 @@ export function createFileStorage(blobStore: BlobStore): FileStorage {
     },
 
     deleteFile: (path) => blobStore.deleteBlobs([path]),
-    deleteDirectory: (directoryPath) =>
-      blobStore.deleteBlobs(listFiles(directoryPath).map(({ path }) => path)),
+    deleteDirectory: (directoryPath) => blobStore.deleteBlobs(listFiles(directoryPath)),
     listFiles: async (directoryPath) => listFiles(directoryPath),
+
+    getModifiedTime: async (path) =>
+      blobStore.listRecords().find((record) => record.path === path)?.modifiedAtMs ?? null,
 
     async getFreeBytes() {
       if (getScenario('storage') === 'full') return 0;

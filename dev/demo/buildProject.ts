@@ -74,6 +74,7 @@ export function buildProject(template: ProjectTemplate, now: Date): Project {
     site,
     idPrefix,
     nextSeq: sampleCount + 1,
+    lastBackupAt: null,
     createdAt: getCaptureDate(template, sampleCount - 1, now).toISOString(),
     updatedAt: getCaptureDate(template, 0, now).toISOString(),
   };

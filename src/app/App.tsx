@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayHost } from '@/components/modals/OverlayHost';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { useStartup } from '@/hooks/useStartup';
+import { recoverAfterLaunch } from '@/services/recovery/recoverAfterLaunch';
 import { colors } from '@/theme/colors';
 import { bundledFonts } from '@/theme/fonts';
 import type { PlatformServices } from '@/types/platform.types';
@@ -43,11 +44,14 @@ function AppContent({ platform }: { platform: PlatformServices }): ReactElement 
       />
     );
   }
+  const { services, launchTimeMs } = startup;
+  const startRecovery = (): void =>
+    void recoverAfterLaunch(services, launchTimeMs, services.settingsStore.getState().settings.photoQuality);
   return (
-    <ServicesContext value={startup.services}>
-      <ErrorBoundary onRestart={() => startup.services.overlayStore.setState({ dialogs: [] })}>
+    <ServicesContext value={services}>
+      <ErrorBoundary onRestart={() => services.overlayStore.setState({ dialogs: [] })}>
         <OverlayHost>
-          <RootNavigator />
+          <RootNavigator onReady={startRecovery} />
         </OverlayHost>
       </ErrorBoundary>
     </ServicesContext>

@@ -19,9 +19,10 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.primary } };
 
-export function RootNavigator(): ReactElement {
+/** `onReady` runs once the first screen is up. */
+export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer onReady={onReady} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />

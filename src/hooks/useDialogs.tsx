@@ -10,6 +10,10 @@ import { getUserMessage } from '@/utils/errors';
 export interface Dialogs {
   /** The element is created once, so it must hold its own state. It is outside the screen's navigation context. */
   showDialog(renderDialog: (close: () => void) => ReactElement): void;
+  /** Shows a dialog that ends with a result, or with null when it is dismissed. */
+  awaitDialog<Result>(
+    renderDialog: (finish: (result: Result | null) => void) => ReactElement,
+  ): Promise<Result | null>;
   /** Resolves with null when the user dismisses the question. */
   askQuestion<Answer>(question: Question<Answer>): Promise<Answer | null>;
   showMenu(title: string, items: MenuItem[]): void;
@@ -25,18 +29,17 @@ function createDialogs(overlayStore: OverlayStore): Dialogs {
       Keyboard.dismiss();
       overlayStore.getState().openDialog(renderDialog);
     },
-    askQuestion: (question) =>
+    awaitDialog: (renderDialog) =>
       new Promise((resolve) => {
-        dialogs.showDialog((close) => (
-          <QuestionDialog
-            question={question}
-            onAnswer={(answer) => {
-              close();
-              resolve(answer);
-            }}
-          />
-        ));
+        dialogs.showDialog((close) =>
+          renderDialog((result) => {
+            close();
+            resolve(result);
+          }),
+        );
       }),
+    askQuestion: (question) =>
+      dialogs.awaitDialog((finish) => <QuestionDialog question={question} onAnswer={finish} />),
     showMenu: (title, items) =>
       dialogs.showDialog((close) => <MenuDialog title={title} items={items} onClose={close} />),
     showMessage: (title, message) =>

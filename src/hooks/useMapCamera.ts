@@ -58,7 +58,11 @@ export function useMapCamera(
     viewport,
     moveCamera,
     showPosition,
-    showAll: (allPoints) => moveCamera(frameCamera(allPoints, size)),
+    showAll(allPoints) {
+      // The selected point's card would cover part of the frame.
+      store.setState({ selectedId: null });
+      moveCamera(frameCamera(allPoints, size));
+    },
     onCameraMove: (movingCamera) => store.setState({ movingCamera }),
     onCameraIdle(restingCamera) {
       setCamera(restingCamera);

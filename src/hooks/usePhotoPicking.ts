@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { BannerProps } from '@/components/common/Banner';
 import { useServices } from '@/contexts/ServicesContext';
 import { attachPhotos, countFreePhotoSlots } from '@/stores/attachPhotos';
+import { writeDraft } from '@/stores/draftWriter';
 import type { SampleFormStore } from '@/stores/sampleFormStore';
 import type { PhotoPickResult } from '@/types/photo.types';
 
@@ -29,19 +30,19 @@ export function usePhotoPicking(store: SampleFormStore): PhotoPicking {
   const openSystemSettings = useOpenSystemSettings();
   const photoQuality = useSetting('photoQuality');
   const [notices, setNotices] = useState<BannerProps[]>([]);
-  const isPickerOpen = useRef(false);
 
   async function openPicker(source: PhotoSource): Promise<PhotoPickResult> {
-    if (isPickerOpen.current) return { status: 'cancelled' };
-    isPickerOpen.current = true;
+    if (store.getState().form.isPickerOpen) return { status: 'cancelled' };
+    // Opening a picker is input: it fixes the position before the app goes to the background.
+    store.applyInput({ isPickerOpen: true });
     try {
-      // Opening a picker is input: it fixes the position before the app goes to the background.
-      store.applyInput({});
+      // Android can kill the app while a picker is open.
+      await writeDraft(services, store);
       return await (source === 'camera'
         ? services.photoPicker.takePhoto()
         : services.photoPicker.choosePhotos(countFreePhotoSlots(store.getState())));
     } finally {
-      isPickerOpen.current = false;
+      store.applyInput({ isPickerOpen: false });
     }
   }
 

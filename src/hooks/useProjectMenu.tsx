@@ -1,18 +1,27 @@
 import { DeleteProjectDialog } from '@/components/project/DeleteProjectDialog';
 import { ProjectFormDialog } from '@/components/project/ProjectFormDialog';
+import { describeBackupStatus } from '@/services/backup/backupStatus';
 import type { ProjectSummary } from '@/types/project.types';
 
+import { useBackup } from './useBackup';
 import { useDialogs } from './useDialogs';
 
 /** Returns a function that opens a project's menu. */
 export function useProjectMenu(onDeleted?: () => void): (project: ProjectSummary) => void {
   const { showDialog, showMenu } = useDialogs();
+  const backUpProject = useBackup();
   return (project) =>
     showMenu(project.name, [
       {
         label: 'Rename or edit',
         icon: 'edit',
         onPress: () => showDialog((close) => <ProjectFormDialog project={project} onClose={close} />),
+      },
+      {
+        label: 'Back up project',
+        description: describeBackupStatus(project),
+        icon: 'save-alt',
+        onPress: () => backUpProject(project.id),
       },
       {
         label: 'Delete project',

@@ -28,20 +28,22 @@ export function useSaveSample(store: SampleFormStore): SaveState {
   );
 
   async function saveAndClose(): Promise<void> {
-    const { form, isClosed } = store.getState();
-    if (isClosed) return;
+    const { form, phase } = store.getState();
+    if (phase !== 'open') return;
     const liveFix = store.tracker.store.getState().fix;
     const storedPosition = await services.repository.getRecord('samples', form.sampleUuid);
     const request = await confirmSaveRequest(services, dialogs, { form, liveFix, storedPosition });
     if (!request) return;
 
+    store.setState({ phase: 'saving' });
     const sample = await saveSample(services, request).catch((error: unknown) => {
+      store.setState({ phase: 'open' });
       playHaptic('error');
       throw error;
     });
     playHaptic('success');
     if (isPlaceLookupOn) void fillPlaceName(services, sample);
-    store.setState({ isClosed: true });
+    store.setState({ phase: 'closed' });
     navigation.goBack();
   }
 

@@ -10,14 +10,22 @@ import type { PlatformServices } from '@/types/platform.types';
 import { getUserMessage } from '@/utils/errors';
 
 type Startup =
-  { status: 'opening' } | { status: 'ready'; services: AppServices } | { status: 'failed'; cause: string };
+  | { status: 'opening' }
+  | { status: 'ready'; services: AppServices; launchTimeMs: number }
+  | { status: 'failed'; cause: string };
 
 async function openServices(platform: PlatformServices): Promise<Startup> {
+  const launchTimeMs = Date.now();
   try {
     await detectFullStorage(platform.fileStorage, () => platform.repository.open());
     const context = createServiceContext(platform);
     const settingsStore = createSettingsStore(context, await loadSettings(context));
-    return { status: 'ready', services: { ...context, settingsStore, overlayStore: createOverlayStore() } };
+
+    return {
+      status: 'ready',
+      launchTimeMs,
+      services: { ...context, settingsStore, overlayStore: createOverlayStore() },
+    };
   } catch (error) {
     const cause = getUserMessage(
       error,

@@ -1,17 +1,14 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import type { FileStorage, StoredFile } from '@/types/fileStorage.types';
+import type { FileStorage } from '@/types/fileStorage.types';
 
 import { getDocumentUri, moveToDocumentPath } from './documentPaths';
 
 // Paths are built from entry names, because a listed URI is percent-encoded.
-function listFilesRecursively(directory: Directory, directoryPath: string): StoredFile[] {
+function listFilesRecursively(directory: Directory, directoryPath: string): string[] {
   return directory.list().flatMap((entry) => {
     const path = `${directoryPath}/${entry.name}`;
-    if (entry instanceof Directory) return listFilesRecursively(entry, path);
-    const modifiedAtMs = entry.lastModified;
-    if (modifiedAtMs === null) throw new Error(`Cannot read lastModified of path "${path}"`);
-    return [{ path, sizeBytes: entry.size, modifiedAtMs }];
+    return entry instanceof Directory ? listFilesRecursively(entry, path) : [path];
   });
 }
 
@@ -64,6 +61,11 @@ export const fileStorage: FileStorage = {
   async listFiles(directoryPath) {
     const directory = new Directory(getDocumentUri(directoryPath));
     return directory.exists ? listFilesRecursively(directory, directoryPath) : [];
+  },
+
+  async getModifiedTime(path) {
+    const file = new File(getDocumentUri(path));
+    return file.exists ? file.lastModified : null;
   },
 
   getFreeBytes: async () => Paths.availableDiskSpace,

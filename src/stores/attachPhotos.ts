@@ -1,8 +1,6 @@
 import { MAX_PHOTOS_PER_SAMPLE, deletePhotoFiles, importPhoto } from '@/services/photos/photoFiles';
-import { getEnteredPosition } from '@/services/samples/formValidation';
 import type { ServiceContext } from '@/services/serviceContext';
 import type { PickedPhoto } from '@/types/photo.types';
-import type { FormPhoto, SampleForm } from '@/types/sampleForm.types';
 import type { PhotoQuality } from '@/types/settings.types';
 import { getUserMessage } from '@/utils/errors';
 import { formatCount } from '@/utils/text';
@@ -10,15 +8,7 @@ import { formatCount } from '@/utils/text';
 import type { SampleFormState, SampleFormStore } from './sampleFormStore';
 
 export function countFreePhotoSlots({ form, pendingPhotoCount }: SampleFormState): number {
-  return MAX_PHOTOS_PER_SAMPLE - form.photos.length - pendingPhotoCount;
-}
-
-/** In Edit, a photo without a geotag takes the position now; in Capture it waits for Save. */
-function inheritPosition(photo: FormPhoto, form: SampleForm): FormPhoto {
-  const position = form.mode === 'edit' ? getEnteredPosition(form) : null;
-  return photo.coordinates || !position
-    ? photo
-    : { ...photo, coordinates: { lat: position.lat, lon: position.lon } };
+  return Math.max(0, MAX_PHOTOS_PER_SAMPLE - form.photos.length - pendingPhotoCount);
 }
 
 /** Imports the photos one at a time, and returns a message for each reason that one was left out. */
@@ -37,8 +27,8 @@ export async function attachPhotos(
   for (const pickedPhoto of acceptedPhotos) {
     try {
       const photo = await importPhoto(context, pickedPhoto, photoQuality);
-      if (store.getState().isClosed) await deletePhotoFiles(context, [photo.fileUri]);
-      else store.addPhoto(inheritPosition(photo, store.getState().form));
+      if (store.getState().phase === 'closed') await deletePhotoFiles(context, [photo.fileUri]);
+      else store.addPhoto(photo);
     } catch (error) {
       failureMessages.push(getUserMessage(error, 'The picture could not be read. Try another.'));
     }

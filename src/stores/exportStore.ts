@@ -6,6 +6,7 @@ import type {
   DateRange,
   ExportFile,
   ExportFormat,
+  ExportJob,
   ExportProgress,
   ExportRequest,
   ExportResult,
@@ -52,6 +53,17 @@ export function buildExportRequest(projectId: string, options: ExportOptions): E
     includePhotos: options.includePhotos,
     ...ranges[options.rangeMode],
   };
+}
+
+/** Opens on the failed state of `failedJob`, so that Retry repeats its request. */
+export function showFailedJob(
+  store: ExportStore,
+  { format, includePhotos, from, to, error }: ExportJob,
+): void {
+  const range =
+    from !== null && to !== null ? { rangeMode: 'custom' as const, customRange: { from, to } } : {};
+  store.getState().updateOptions({ format, includePhotos, ...range });
+  store.setState({ run: { status: 'failed', error: error ?? '' } });
 }
 
 export function createExportStore(

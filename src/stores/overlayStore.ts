@@ -5,7 +5,8 @@ interface OverlayState {
   /** The last one is on top. */
   dialogs: { id: number; element: ReactElement }[];
   toast: { message: string } | null;
-  openDialog: (renderDialog: (close: () => void) => ReactElement) => void;
+  /** Returns the function that closes the dialog. */
+  openDialog: (renderDialog: (close: () => void) => ReactElement) => () => void;
 }
 
 export type OverlayStore = StoreApi<OverlayState>;
@@ -20,6 +21,7 @@ export function createOverlayStore(): OverlayStore {
       const closeDialog = (): void =>
         set(({ dialogs }) => ({ dialogs: dialogs.filter((dialog) => dialog.id !== id) }));
       set(({ dialogs }) => ({ dialogs: [...dialogs, { id, element: renderDialog(closeDialog) }] }));
+      return closeDialog;
     },
   }));
 }

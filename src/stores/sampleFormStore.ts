@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { refineInitialFix } from '@/services/location/captureFix';
 import { isFixStale } from '@/services/location/fixRules';
 import type { PositionTracker } from '@/services/location/positionTracker';
+import { addPhotoToForm } from '@/services/samples/formPhotos';
 import { getCoordinateTexts } from '@/services/samples/sampleForm';
 import type { PositionFix } from '@/types/location.types';
 import type { SamplePosition } from '@/types/sample.types';
@@ -14,8 +15,10 @@ export interface SampleFormState {
   isSampleIdDuplicate: boolean;
   /** Photos that are picked and still being processed. */
   pendingPhotoCount: number;
-  /** Set once the form is saved or discarded, after which leaving needs no question. */
-  isClosed: boolean;
+  /** The draft is written only while "open". Once "closed", leaving needs no question. */
+  phase: 'open' | 'saving' | 'closed';
+  /** Why the last write of the draft failed. */
+  draftError: string | null;
 }
 
 export interface SampleFormStore extends StoreApi<SampleFormState> {
@@ -38,15 +41,16 @@ export function createSampleFormStore(
     form: initialForm,
     isSampleIdDuplicate: false,
     pendingPhotoCount: 0,
-    isClosed: false,
+    phase: 'open',
+    draftError: null,
   }));
   const getForm = (): SampleForm => store.getState().form;
   const updateForm = (changes: Partial<SampleForm>): void =>
     store.setState({ form: { ...getForm(), ...changes } });
 
   function offerFix(fix: PositionFix | null): void {
-    const { mode, firstInput, initialFix } = getForm();
-    if (mode !== 'capture' || !firstInput || !fix || isFixStale(fix, Date.now())) return;
+    const { mode, firstInput, initialFix, isResumed } = getForm();
+    if (mode !== 'capture' || isResumed || !firstInput || !fix || isFixStale(fix, Date.now())) return;
     const refinedFix = refineInitialFix(initialFix, fix, accuracyWarnM);
     if (refinedFix !== initialFix) updateForm({ initialFix: refinedFix });
   }
@@ -84,13 +88,12 @@ export function createSampleFormStore(
         isManual: false,
         texts: { ...getForm().texts, ...getCoordinateTexts(position) },
       }),
-    addPhoto: (photo) =>
-      applyInput({
-        photos: [...getForm().photos, photo],
-        importedPhotoPaths: [...getForm().importedPhotoPaths, photo.fileUri],
-      }),
+    addPhoto: (photo) => applyInput(addPhotoToForm(getForm(), photo)),
     removePhoto: (photoId) =>
-      applyInput({ photos: getForm().photos.filter((photo) => photo.id !== photoId) }),
+      applyInput({
+        photos: getForm().photos.filter((photo) => photo.id !== photoId),
+        removedPhotoIds: [...getForm().removedPhotoIds, photoId],
+      }),
     setPhotoCaption: (photoId, caption) =>
       applyInput({
         photos: getForm().photos.map((photo) => (photo.id === photoId ? { ...photo, caption } : photo)),

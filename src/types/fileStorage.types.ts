@@ -1,9 +1,3 @@
-export interface StoredFile {
-  path: string;
-  sizeBytes: number;
-  modifiedAtMs: number;
-}
-
 export interface FileReader {
   sizeBytes: number;
   /** Returns fewer than `length` bytes only at the end of the file. */
@@ -36,7 +30,9 @@ export interface FileStorage {
   deleteFile(path: string): Promise<void>;
   /** Recursive. Does nothing when the directory does not exist. */
   deleteDirectory(path: string): Promise<void>;
-  /** Recursive. Empty when the directory does not exist. */
-  listFiles(directoryPath: string): Promise<StoredFile[]>;
+  /** The paths under a directory, recursively. Empty when it does not exist. */
+  listFiles(directoryPath: string): Promise<string[]>;
+  /** Epoch milliseconds; null when the file does not exist. */
+  getModifiedTime(path: string): Promise<number | null>;
   getFreeBytes(): Promise<number>;
 }

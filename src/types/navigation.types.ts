@@ -3,9 +3,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type RootStackParamList = {
   Home: undefined;
   ProjectDetail: { projectId: string };
-  Capture: { projectId: string };
+  /** `shouldResume` opens the draft without asking. */
+  Capture: { projectId: string; shouldResume?: boolean };
   SampleDetail: { sampleUuid: string };
-  EditSample: { sampleUuid: string };
+  EditSample: { sampleUuid: string; shouldResume?: boolean };
   PhotoViewer: { sampleUuid: string; photoIndex: number };
   /** `focus` is a new object for each request, so that the same sample can be focused twice. */
   Map: { projectId: string; focus?: { sampleUuid: string } };

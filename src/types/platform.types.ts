@@ -4,7 +4,7 @@ import type { FileStorage } from './fileStorage.types';
 import type { Coordinates } from './geo.types';
 import type { LocationPermission, PositionReading } from './location.types';
 import type { MapRendererProps } from './map.types';
-import type { ImageSize, PhotoPickResult } from './photo.types';
+import type { ImageSize, PhotoPickResult, PickedPhoto } from './photo.types';
 import type { SurveyRepository } from './repository.types';
 
 export type Unsubscribe = () => void;
@@ -25,6 +25,21 @@ export interface PhotoPicker {
   takePhoto(): Promise<PhotoPickResult>;
   /** Some system pickers ignore `selectionLimit` and return more photos. */
   choosePhotos(selectionLimit: number): Promise<PhotoPickResult>;
+  /** What a picker returned after the system had killed the app. Best effort; a result is returned once. */
+  getPendingPhotos(): Promise<PickedPhoto[]>;
+}
+
+export interface PickedDocument {
+  name: string;
+  /** Null when the provider does not report it. */
+  sizeBytes: number | null;
+  /** Copies the file into private storage without loading it into memory. Called at most once. */
+  copyTo(targetPath: string): Promise<void>;
+}
+
+export interface DocumentPicker {
+  /** Offers files of every type, since providers report unreliable MIME types. Null when the user cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
 }
 
 export interface TranscodeRequest {
@@ -57,6 +72,11 @@ export interface PdfRenderer {
 export interface FileSharer {
   /** Resolves alike whether the user sent the file or closed the sheet. */
   shareFile(path: string, mimeType: string): Promise<void>;
+  /**
+   * Asks for a directory and copies the file there, never replacing an existing file.
+   * Null where the share sheet already offers a local target.
+   */
+  saveToDevice: ((path: string, mimeType: string) => Promise<'saved' | 'cancelled'>) | null;
 }
 
 export interface ReverseGeocoder {
@@ -82,6 +102,8 @@ export interface DeviceControls {
   generateUuid(): string;
   playHaptic(kind: HapticKind): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** The screen stays on while any `tag` is active. Tags are not counted. */
+  setKeepAwake(tag: string, isActive: boolean): Promise<void>;
 }
 
 /** Mounted only while a date is being chosen. Dates are YYYY-MM-DD. */
@@ -98,6 +120,7 @@ export interface PlatformServices {
   fileStorage: FileStorage;
   geolocation: GeolocationClient;
   photoPicker: PhotoPicker;
+  documentPicker: DocumentPicker;
   imageProcessor: ImageProcessor;
   pdfRenderer: PdfRenderer;
   fileSharer: FileSharer;

@@ -10,11 +10,15 @@ export interface Project {
   createdAt: string;
   /** The last change to the project or to any of its samples. */
   updatedAt: string;
+  /** When the last backup that left the app was made. */
+  lastBackupAt: string | null;
 }
 
 export interface ProjectSummary extends Project {
   sampleCount: number;
   photoCount: number;
+  /** Samples added or edited since `lastBackupAt`. */
+  changedSampleCount: number;
 }
 
 export interface ProjectOverview extends ProjectSummary {

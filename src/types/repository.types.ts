@@ -2,7 +2,8 @@ import type { ExportJob } from './export.types';
 import type { Photo } from './photo.types';
 import type { Project, ProjectSummary } from './project.types';
 import type { Sample, SampleLogEntry, SamplePoint } from './sample.types';
-import type { Settings } from './settings.types';
+import type { Draft } from './sampleForm.types';
+import type { StoredSettings } from './settings.types';
 
 /** The record type of each table. */
 export interface SurveyRecords {
@@ -10,6 +11,7 @@ export interface SurveyRecords {
   samples: Sample;
   photos: Photo;
   exportJobs: ExportJob;
+  drafts: Draft;
 }
 
 export type TableName = keyof SurveyRecords;
@@ -18,7 +20,7 @@ export type TableName = keyof SurveyRecords;
 export interface SurveyChanges {
   remove?: { [Table in TableName]?: string[] };
   save?: { [Table in TableName]?: SurveyRecords[Table][] };
-  settings?: Partial<Settings>;
+  settings?: Partial<StoredSettings>;
 }
 
 export interface SampleFilter {
@@ -39,7 +41,11 @@ export interface SurveyRepository {
   applyChanges(changes: SurveyChanges): Promise<void>;
   getRecord<Table extends TableName>(table: Table, id: string): Promise<SurveyRecords[Table] | null>;
   /** Only the settings that the user has changed. */
-  getSettings(): Promise<Partial<Settings>>;
+  getSettings(): Promise<Partial<StoredSettings>>;
+  /** Every record of a small table, in no order. */
+  listRecords<Table extends 'drafts' | 'exportJobs'>(table: Table): Promise<SurveyRecords[Table][]>;
+  /** `fileUri` of every photo of every project. */
+  listPhotoPaths(): Promise<string[]>;
   /** Most recently edited first. */
   listProjectSummaries(): Promise<ProjectSummary[]>;
   getProjectSummary(projectId: string): Promise<ProjectSummary | null>;

@@ -35,4 +35,20 @@ export interface SampleForm {
   photos: FormPhoto[];
   /** Every photo file that this form wrote, including those removed since. */
   importedPhotoPaths: string[];
+  /** Save deletes only these, so that a photo restored while the draft waited is kept. */
+  removedPhotoIds: string[];
+  /** True while the camera or gallery is open, so that its result finds this form after a kill. */
+  isPickerOpen: boolean;
+  /** A resumed form may be far from its sample, so it takes no new fix without a question. */
+  isResumed: boolean;
+}
+
+export interface Draft {
+  /** The project's id for a capture draft and the sample's for an edit draft, so there is one of each. */
+  id: string;
+  projectId: string;
+  /** Deletes an edit draft with its sample. */
+  editedSampleUuid: string | null;
+  form: SampleForm;
+  updatedAt: string;
 }

@@ -7,3 +7,8 @@ export interface Settings {
   accuracyWarnM: number;
   placeLookup: boolean;
 }
+
+export interface StoredSettings extends Settings {
+  /** False in a new database until any photos left by a lost one have been moved to safety. */
+  ownsPhotoDirectory: boolean;
+}

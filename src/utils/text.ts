@@ -33,3 +33,12 @@ export function formatByteSize(sizeBytes: number): string {
   if (sizeBytes < 999_500_000) return `${Math.round(sizeBytes / 1e6)} MB`;
   return `${(sizeBytes / 1e9).toFixed(1)} GB`;
 }
+
+const MAX_LISTED_ITEM_COUNT = 8;
+
+/** "A, B, C", or the first few "and 12 more". */
+export function formatShortList(items: string[]): string {
+  const unlistedCount = items.length - MAX_LISTED_ITEM_COUNT;
+  const remainder = unlistedCount > 0 ? ` and ${formatInteger(unlistedCount)} more` : '';
+  return items.slice(0, MAX_LISTED_ITEM_COUNT).join(', ') + remainder;
+}

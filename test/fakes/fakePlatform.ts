@@ -17,7 +17,12 @@ export function createFakePlatform(overrides = {}) {
     repository: createMemoryRepository(),
     fileStorage,
     geolocation: createScriptedGeolocation(),
-    photoPicker: { takePhoto: jest.fn(pickOnePhoto), choosePhotos: jest.fn(pickOnePhoto) },
+    photoPicker: {
+      takePhoto: jest.fn(pickOnePhoto),
+      choosePhotos: jest.fn(pickOnePhoto),
+      getPendingPhotos: jest.fn(async () => []),
+    },
+    documentPicker: { pickDocument: jest.fn(async () => null) },
     imageProcessor: createFakeImageProcessor(fileStorage),
     pdfRenderer: {
       // The output is the HTML itself, so that tests can read what was sent to the printer.
@@ -27,7 +32,7 @@ export function createFakePlatform(overrides = {}) {
         await writer.close();
       }),
     },
-    fileSharer: { shareFile: jest.fn(async () => {}) },
+    fileSharer: { shareFile: jest.fn(async () => {}), saveToDevice: jest.fn(async () => 'saved') },
     reverseGeocoder: null,
     device: {
       appVersion: '1.0.0',
@@ -35,6 +40,7 @@ export function createFakePlatform(overrides = {}) {
       generateUuid: () => randomUUID(),
       playHaptic: jest.fn(async () => {}),
       openSystemSettings: jest.fn(async () => {}),
+      setKeepAwake: jest.fn(async () => {}),
     },
     networkMonitor: createFakeNetworkMonitor(),
     bundledAssets: { copyWorldTiles: jest.fn(async (path) => fileStorage.putFile(path, buildPmtilesFile())) },

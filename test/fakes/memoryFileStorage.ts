@@ -52,11 +52,8 @@ export function createMemoryFileStorage() {
     },
     deleteFile: async (path) => void files.delete(path),
     deleteDirectory: async (directoryPath) => listPaths(directoryPath).forEach((path) => files.delete(path)),
-    listFiles: async (directoryPath) =>
-      listPaths(directoryPath).map((path) => {
-        const { bytes, modifiedAtMs } = getFile(path);
-        return { path, sizeBytes: bytes.length, modifiedAtMs };
-      }),
+    listFiles: async (directoryPath) => listPaths(directoryPath),
+    getModifiedTime: async (path) => files.get(path)?.modifiedAtMs ?? null,
     getFreeBytes: async () => Math.max(0, getFreeBytes()),
   };
   return storage;

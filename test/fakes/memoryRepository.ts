@@ -7,6 +7,8 @@ const FOREIGN_KEYS = [
   { table: 'samples', column: 'projectId', parentTable: 'projects' },
   { table: 'photos', column: 'sampleId', parentTable: 'samples' },
   { table: 'exportJobs', column: 'projectId', parentTable: 'projects' },
+  { table: 'drafts', column: 'projectId', parentTable: 'projects' },
+  { table: 'drafts', column: 'editedSampleUuid', parentTable: 'samples' },
 ];
 
 function sortBy(records, getKey) {
@@ -14,7 +16,9 @@ function sortBy(records, getKey) {
 }
 
 function listOrphans(tables, { table, column, parentTable }) {
-  return [...tables[table].values()].filter((record) => !tables[parentTable].has(record[column]));
+  return [...tables[table].values()].filter(
+    (record) => record[column] !== null && !tables[parentTable].has(record[column]),
+  );
 }
 
 function checkConstraints(tables) {
@@ -49,6 +53,9 @@ export function createMemoryRepository(): SurveyRepository {
         ...project,
         sampleCount: listInProject('samples', project.id).length,
         photoCount: listProjectPhotos(project.id).length,
+        changedSampleCount: listInProject('samples', project.id).filter(
+          (sample) => sample.updatedAt > (project.lastBackupAt ?? ''),
+        ).length,
       }));
 
   return {
@@ -70,6 +77,8 @@ export function createMemoryRepository(): SurveyRepository {
 
     getRecord: async (table, id) => (tables[table].has(id) ? { ...tables[table].get(id) } : null),
     getSettings: async () => settings,
+    listRecords: async (table) => listAll(table),
+    listPhotoPaths: async () => listAll('photos').map((photo) => photo.fileUri),
     listProjectSummaries: async () => listSummaries(),
     getProjectSummary: async (projectId) => listSummaries().find(({ id }) => id === projectId) ?? null,
     listSamples: async (projectId) => filterSamples({ projectId }),

@@ -11,7 +11,7 @@ async function writeChunks(path: string, ...chunks: string[]) {
 }
 
 async function listPaths(directoryPath: string) {
-  return (await fileStorage.listFiles(directoryPath)).map(({ path }) => path).sort();
+  return (await fileStorage.listFiles(directoryPath)).sort();
 }
 
 beforeEach(clearFileSystem);
@@ -141,9 +141,8 @@ test.each(['deleteFile', 'deleteDirectory'] as const)('%s accepts a missing path
 test('lists nested files with decoded relative paths', async () => {
   await writeChunks('exports/project/Río [2] 50%.kmz', 'abc');
 
-  expect(await fileStorage.listFiles('exports')).toEqual([
-    { path: 'exports/project/Río [2] 50%.kmz', sizeBytes: 3, modifiedAtMs: expect.any(Number) },
-  ]);
+  expect(await fileStorage.listFiles('exports')).toEqual(['exports/project/Río [2] 50%.kmz']);
+  expect(await fileStorage.getModifiedTime('exports/project/Río [2] 50%.kmz')).toEqual(expect.any(Number));
 });
 
 test('lists no files for a missing directory', async () => {

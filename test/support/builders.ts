@@ -11,6 +11,7 @@ export function buildProject(overrides = {}) {
     site: null,
     idPrefix: 'SS-',
     nextSeq: 1,
+    lastBackupAt: null,
     createdAt: DEFAULT_TIME,
     updatedAt: DEFAULT_TIME,
     ...overrides,

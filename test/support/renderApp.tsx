@@ -56,3 +56,11 @@ export async function openMap(testContext) {
   await pressControl('Map');
   await layOutMap();
 }
+
+/** Ends the app with no clean exit, and starts it again on the same storage. */
+export async function killAndRelaunch(platform) {
+  await flushUpdates();
+  screen.unmount();
+  await act(() => new Promise((resolve) => setTimeout(resolve, 2)));
+  await renderApp(platform);
+}

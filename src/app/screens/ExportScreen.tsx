@@ -13,8 +13,8 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useQuery } from '@/hooks/useQuery';
 import { getCaptureDateSpan, loadExportData, planExport } from '@/services/export/exportPlan';
-import { buildExportRequest, createExportStore } from '@/stores/exportStore';
-import type { ExportData } from '@/types/export.types';
+import { buildExportRequest, createExportStore, showFailedJob } from '@/stores/exportStore';
+import type { ExportData, ExportJob } from '@/types/export.types';
 import type { RootScreenProps } from '@/types/navigation.types';
 import { getDeviceDate } from '@/utils/localTime';
 
@@ -23,27 +23,41 @@ export function ExportScreen({ route }: RootScreenProps<'Export'>): ReactElement
   const { projectId } = route.params;
   // Not live: each status change of a job is a commit, and would reload every sample.
   const query = useQuery(
-    useCallback(() => loadExportData(services, projectId), [services, projectId]),
+    useCallback(
+      async () => ({
+        data: await loadExportData(services, projectId),
+        lastJob: (await services.repository.listExportJobs(projectId))[0],
+      }),
+      [services, projectId],
+    ),
     { isLive: false },
   );
   return query.data ? (
-    <LoadedExportScreen data={query.data} />
+    <LoadedExportScreen {...query.data} />
   ) : (
     <QueryFallbackScreen title="Export" query={query} />
   );
 }
 
-function LoadedExportScreen({ data }: { data: ExportData }): ReactElement {
+function LoadedExportScreen({
+  data,
+  lastJob,
+}: {
+  data: ExportData;
+  lastJob: ExportJob | undefined;
+}): ReactElement {
   const services = useServices();
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const [store] = useState(() => {
     const today = getDeviceDate(new Date());
-    return createExportStore(
+    const newStore = createExportStore(
       services,
       data.project.id,
       getCaptureDateSpan(data.samples) ?? { from: today, to: today },
     );
+    if (lastJob?.status === 'failed') showFailedJob(newStore, lastJob);
+    return newStore;
   });
   const options = useStore(store, (state) => state.options);
   const updateOptions = useStore(store, (state) => state.updateOptions);

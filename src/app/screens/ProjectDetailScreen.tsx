@@ -10,6 +10,7 @@ import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SearchField } from '@/components/common/SearchField';
+import { ProjectNotices } from '@/components/project/ProjectNotices';
 import { SampleLogList } from '@/components/sample/SampleLogList';
 import { useServices } from '@/contexts/ServicesContext';
 import { useProjectMenu } from '@/hooks/useProjectMenu';
@@ -39,6 +40,8 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'Proj
     navigation.navigate('Capture', { projectId });
   }
 
+  const notices = <ProjectNotices project={project} />;
+
   return (
     <Screen>
       <ScreenHeader
@@ -56,12 +59,20 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'Proj
         {project.sampleCount > 0 && <SearchField value={searchText} onChangeText={setSearchText} />}
       </ScreenHeader>
       {project.sampleCount > 0 ? (
-        <SampleLogList projectId={projectId} searchText={searchText} onSelect={openSample} />
-      ) : (
-        <EmptyState
-          title="No samples — tap Add Sample"
-          message="Each sample keeps its position, notes and photos in one record."
+        <SampleLogList
+          projectId={projectId}
+          searchText={searchText}
+          onSelect={openSample}
+          header={searchText === '' ? notices : null}
         />
+      ) : (
+        <>
+          {notices}
+          <EmptyState
+            title="No samples — tap Add Sample"
+            message="Each sample keeps its position, notes and photos in one record."
+          />
+        </>
       )}
       <ActionBar>
         <Row style={styles.actions}>

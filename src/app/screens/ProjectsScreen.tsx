@@ -1,19 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { RecoveredPhotosNotice } from '@/components/backup/RecoveredPhotosNotice';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { IconButton } from '@/components/common/IconButton';
 import { QueryFallback } from '@/components/common/QueryFallback';
-import { paddedContent } from '@/components/common/Screen';
+import { ScreenContent } from '@/components/common/Screen';
 import { TabScreen } from '@/components/common/TabScreen';
+import { DraftNotices } from '@/components/project/DraftNotices';
 import { ProjectCard } from '@/components/project/ProjectCard';
 import { ProjectFormDialog } from '@/components/project/ProjectFormDialog';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useProjectMenu } from '@/hooks/useProjectMenu';
 import { useQuery } from '@/hooks/useQuery';
+import { useRestore } from '@/hooks/useRestore';
 import { listProjectOverviews } from '@/services/projects/projects';
+import { colors } from '@/theme/colors';
 import { contentColumn, spacing } from '@/theme/metrics';
 
 export function ProjectsScreen(): ReactElement {
@@ -25,11 +30,26 @@ export function ProjectsScreen(): ReactElement {
   const projects = query.data;
 
   const openProject = (projectId: string): void => navigation.navigate('ProjectDetail', { projectId });
+  const restoreBackup = useRestore(openProject);
+  const hasProjects = projects !== undefined && projects.length > 0;
   const showCreateDialog = (): void =>
     showDialog((close) => <ProjectFormDialog onClose={close} onCreated={openProject} />);
 
   return (
-    <TabScreen title="Projects">
+    <TabScreen
+      title="Projects"
+      actions={
+        hasProjects && (
+          <IconButton
+            icon="settings-backup-restore"
+            label="Restore from backup"
+            color={colors.textOnPrimary}
+            onPress={restoreBackup}
+          />
+        )
+      }
+    >
+      <RecoveredPhotosNotice />
       {!projects && <QueryFallback query={query} tone="onPrimary" />}
       {projects?.length === 0 && (
         <EmptyState
@@ -38,21 +58,27 @@ export function ProjectsScreen(): ReactElement {
           message="A project holds the samples and photos of one survey. Everything works without signal."
         >
           <Button icon="add" label="Create" onPress={showCreateDialog} />
+          <Button
+            variant="onPrimary"
+            icon="settings-backup-restore"
+            label="Restore from backup"
+            onPress={restoreBackup}
+          />
         </EmptyState>
       )}
-      {projects && projects.length > 0 && (
+      {hasProjects && (
         <>
-          <FlatList
-            data={projects}
-            contentContainerStyle={paddedContent}
-            renderItem={({ item: project }) => (
+          <ScreenContent>
+            <DraftNotices projects={projects} />
+            {projects.map((project) => (
               <ProjectCard
+                key={project.id}
                 project={project}
                 onPress={() => openProject(project.id)}
                 onMenuPress={() => showProjectMenu(project)}
               />
-            )}
-          />
+            ))}
+          </ScreenContent>
           <View style={styles.footer}>
             <Button icon="add" label="Create project" onPress={showCreateDialog} />
           </View>

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { FileActions } from '@/components/common/FileActions';
 import { Icon } from '@/components/common/Icon';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Row';
@@ -82,7 +83,7 @@ interface ExportActionsProps {
 
 /** The content of the action bar. It subscribes to the store itself, so that progress re-renders nothing else. */
 export function ExportActions({ store, plan, onExport }: ExportActionsProps): ReactElement {
-  const { options, run, isSharing, shareError, shareFile } = useStore(store);
+  const { options, run, shareError } = useStore(store);
   const { label, getPhotoSourcePath } = FORMAT_DEFINITIONS[options.format];
 
   if (run.status === 'done') {
@@ -90,11 +91,10 @@ export function ExportActions({ store, plan, onExport }: ExportActionsProps): Re
       <>
         <FileSummary file={run.file} />
         {shareError !== null && <Banner severity="error" message={shareError} />}
-        <Button
-          label="Share again"
-          icon="ios-share"
-          isBusy={isSharing}
-          onPress={() => void shareFile(run.file)}
+        <FileActions
+          path={run.file.path}
+          mimeType={FORMAT_DEFINITIONS[run.file.format].mimeType}
+          shareLabel="Share again"
         />
       </>
     );

@@ -1,7 +1,5 @@
 import type { ExportProgress } from '@/types/export.types';
-import { formatInteger } from '@/utils/text';
-
-const MAX_LISTED_SAMPLE_COUNT = 8;
+import { formatInteger, formatShortList } from '@/utils/text';
 
 export function getProgressLabel(progress: ExportProgress): string {
   switch (progress.stage) {
@@ -17,8 +15,5 @@ export function getProgressLabel(progress: ExportProgress): string {
 }
 
 export function getMissingPhotosMessage(sampleIds: string[]): string {
-  const listedIds = sampleIds.slice(0, MAX_LISTED_SAMPLE_COUNT).join(', ');
-  const unlistedCount = sampleIds.length - MAX_LISTED_SAMPLE_COUNT;
-  const remainder = unlistedCount > 0 ? ` and ${formatInteger(unlistedCount)} more` : '';
-  return `Photos that are no longer on this phone were left out of ${listedIds}${remainder}.`;
+  return `Photos that are no longer on this phone were left out of ${formatShortList(sampleIds)}.`;
 }

@@ -3,27 +3,39 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useDialogs } from '@/hooks/useDialogs';
-import { deletePhotoFiles } from '@/services/photos/photoFiles';
+import { discardForm } from '@/services/drafts/drafts';
+import { writeDraft } from '@/stores/draftWriter';
 import type { SampleFormProps } from '@/stores/sampleFormStore';
 
 /** Asks before the close button or the back gesture leaves a form that has input. */
 export function LeaveGuard({ store }: SampleFormProps): null {
   const navigation = useNavigation();
   const services = useServices();
-  const { askQuestion, runAction } = useDialogs();
+  const { askQuestion, runAction, showMessage } = useDialogs();
   const hasInput = useStore(store, ({ form }) => form.firstInput !== null);
 
   async function confirmLeaving(): Promise<boolean> {
-    if (store.getState().isClosed) return true;
-    const isDiscarded = await askQuestion({
-      title: store.getState().form.mode === 'capture' ? 'Discard this sample?' : 'Discard your changes?',
+    const { phase, form } = store.getState();
+    if (phase !== 'open') return phase === 'closed';
+    const answer = await askQuestion({
+      title: form.mode === 'capture' ? 'Leave this sample?' : 'Leave your changes?',
       message: 'What you entered has not been saved.',
-      answers: [{ value: true, label: 'Discard', variant: 'danger' }],
+      answers: [
+        { value: 'keep', label: 'Keep as draft', variant: 'secondary' },
+        { value: 'discard', label: 'Discard', variant: 'danger' },
+      ],
       dismissLabel: 'Keep editing',
     });
-    if (!isDiscarded) return false;
-    store.setState({ isClosed: true });
-    await deletePhotoFiles(services, store.getState().form.importedPhotoPaths);
+    if (answer === null) return false;
+    if (answer === 'keep' && store.getState().pendingPhotoCount > 0) {
+      showMessage('Photos are still being added', 'Wait until they show in the form, then close it.');
+      return false;
+    }
+    if (answer === 'keep') await writeDraft(services, store);
+    store.setState({ phase: 'closed' });
+    // A full disk can refuse the removal. The form still closes, and its draft is offered again.
+    if (answer === 'discard')
+      runAction('The draft could not be removed', () => discardForm(services, store.getState().form));
     return true;
   }
 

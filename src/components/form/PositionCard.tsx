@@ -21,6 +21,7 @@ export function PositionCard({ store }: SampleFormProps): ReactElement {
   const { showDialog } = useDialogs();
   const isManual = useStore(store, ({ form }) => form.isManual);
   const fixedPosition = useStore(store, ({ form }) => form.fixedPosition);
+  const resumedFix = useStore(store, ({ form }) => (form.isResumed ? form.initialFix : null));
   const access = useStore(store.tracker.store, (state) => state.access);
 
   const showRecaptureDialog = (oldPosition: SamplePosition): void =>
@@ -33,7 +34,10 @@ export function PositionCard({ store }: SampleFormProps): ReactElement {
       <View style={styles.column}>
         <Card tone="onPrimary" style={styles.card}>
           <LocationAccessBanner access={access} />
-          {!isManual && !fixedPosition && <LivePosition tracker={store.tracker} />}
+          {!isManual && !fixedPosition && !resumedFix && <LivePosition tracker={store.tracker} />}
+          {!isManual && !fixedPosition && resumedFix && (
+            <PositionReadout status="Where you started this sample" position={resumedFix} />
+          )}
           {!isManual && fixedPosition && (
             <PositionReadout
               status={`${POSITION_SOURCE_LABELS[fixedPosition.positionSource]} position`}

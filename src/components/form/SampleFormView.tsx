@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '@/components/common/ActionBar';
 import { Screen, paddedContent } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { useServices } from '@/contexts/ServicesContext';
 import { usePositionTracker } from '@/hooks/usePositionTracker';
 import { useSetting } from '@/hooks/useSetting';
+import { keepDraftWritten } from '@/stores/draftWriter';
 import { createSampleFormStore } from '@/stores/sampleFormStore';
 import { spacing } from '@/theme/metrics';
 import type { SampleForm } from '@/types/sampleForm.types';
@@ -22,6 +24,7 @@ import { PositionCard } from './PositionCard';
 import { SampleIdField } from './SampleIdField';
 import { SampleTypeField } from './SampleTypeField';
 import { SaveActions } from './SaveActions';
+import { StorageWarning } from './StorageWarning';
 
 interface SampleFormViewProps {
   title: string;
@@ -31,6 +34,7 @@ interface SampleFormViewProps {
 
 /** The form of Capture and Edit. Each part subscribes to its own slice of the store, so this never re-renders on input. */
 export function SampleFormView({ title, subtitle, initialForm }: SampleFormViewProps): ReactElement {
+  const services = useServices();
   const insets = useSafeAreaInsets();
   const accuracyWarnM = useSetting('accuracyWarnM');
   const isFocused = useIsFocused();
@@ -39,6 +43,7 @@ export function SampleFormView({ title, subtitle, initialForm }: SampleFormViewP
     shouldRequestPermission: true,
   });
   const [store] = useState(() => createSampleFormStore(initialForm, tracker, accuracyWarnM));
+  useEffect(() => keepDraftWritten(services, store), [services, store]);
   const [actionBarHeight, setActionBarHeight] = useState(0);
 
   return (
@@ -52,6 +57,7 @@ export function SampleFormView({ title, subtitle, initialForm }: SampleFormViewP
       >
         <PositionCard store={store} />
         <View style={paddedContent}>
+          <StorageWarning store={store} />
           <ManualCoordinateFields store={store} />
           <SampleIdField store={store} />
           <SampleTypeField store={store} />

@@ -28,6 +28,15 @@ async function confirmFix({ askQuestion }: Dialogs, decision: FixDecision): Prom
         answers: [{ value: decision.fix, label: 'Use last fix' }],
         dismissLabel: 'Wait for GPS',
       });
+    case 'confirmResumed':
+      return askQuestion({
+        title: 'Are you at this sample?',
+        message:
+          'It had no position when you left it. If you have moved since, type its coordinates instead.',
+        details: <PositionComparison positions={[{ label: 'Where I am now', position: decision.fix }]} />,
+        answers: [{ value: decision.fix, label: 'Use this position' }],
+        dismissLabel: 'Keep editing',
+      });
     case 'chooseAfterMove': {
       const { initialFix, liveFix } = decision;
       const positions = [
@@ -51,10 +60,7 @@ async function choosePosition(
 ): Promise<SamplePosition | null> {
   const enteredPosition = getEnteredPosition(form);
   if (enteredPosition) return enteredPosition;
-  const fix = await confirmFix(
-    dialogs,
-    decideFixToStore({ initialFix: form.initialFix, liveFix, nowMs: Date.now() }),
-  );
+  const fix = await confirmFix(dialogs, decideFixToStore({ ...form, liveFix, nowMs: Date.now() }));
   return fix && convertFixToPosition(fix);
 }
 

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { Banner } from '@/components/common/Banner';
 import { useServices } from '@/contexts/ServicesContext';
-import { contentColumn, floatingShadow, spacing } from '@/theme/metrics';
+import { TOUCH_TARGET, contentColumn, floatingShadow, spacing } from '@/theme/metrics';
 
 const TOAST_DURATION_MS = 2500;
 
@@ -49,5 +49,5 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  toast: { position: 'absolute', left: 56, right: 56, pointerEvents: 'none' },
+  toast: { position: 'absolute', left: TOUCH_TARGET, right: TOUCH_TARGET, pointerEvents: 'none' },
 });

@@ -10,7 +10,7 @@ export interface Question<Answer> {
   title: string;
   message: string;
   details?: ReactNode;
-  answers: { value: Answer; label: string; variant?: ButtonVariant }[];
+  answers: readonly { value: Answer; label: string; variant?: ButtonVariant }[];
   /** Defaults to "Cancel". */
   dismissLabel?: string;
 }

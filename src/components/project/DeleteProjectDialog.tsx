@@ -7,6 +7,7 @@ import { ConfirmActions } from '@/components/modals/ConfirmActions';
 import { Dialog } from '@/components/modals/Dialog';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSubmit } from '@/hooks/useSubmit';
+import { describeBackupStatus } from '@/services/backup/backupStatus';
 import { deleteProject, isDeletionConfirmed } from '@/services/projects/projects';
 import { colors } from '@/theme/colors';
 import type { ProjectSummary } from '@/types/project.types';
@@ -50,6 +51,11 @@ export function DeleteProjectDialog({ project, onClose, onDeleted }: DeleteProje
         {formatCount(project.sampleCount, 'sample')} and {formatCount(project.photoCount, 'photo')} will be
         removed from this phone. This cannot be undone.
       </AppText>
+      <Banner
+        icon="save-alt"
+        severity={project.changedSampleCount > 0 ? 'warning' : 'info'}
+        message={describeBackupStatus(project)}
+      />
       {errorMessage !== null && <Banner severity="error" message={errorMessage} />}
       <TextField
         {...VERBATIM_INPUT}

@@ -21,9 +21,11 @@ interface SampleLogListProps {
   projectId: string;
   searchText: string;
   onSelect: (sampleUuid: string) => void;
+  /** Scrolls with the log. */
+  header?: ReactElement | null;
 }
 
-export function SampleLogList({ projectId, searchText, onSelect }: SampleLogListProps): ReactElement {
+export function SampleLogList({ projectId, searchText, onSelect, header }: SampleLogListProps): ReactElement {
   const services = useServices();
   // The limit doubles at the end of the list, and starts again for each new search.
   const [page, setPage] = useState({ searchText, limit: FIRST_PAGE_SIZE });
@@ -62,6 +64,7 @@ export function SampleLogList({ projectId, searchText, onSelect }: SampleLogList
     <FlashList
       data={log.items}
       renderItem={renderItem}
+      ListHeaderComponent={header}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
       // The default would hold the old first row in place and hide a new sample above it.

@@ -13,3 +13,7 @@ export async function writeToFile(
     await writer.close();
   }
 }
+
+export function writeBytes(fileStorage: FileStorage, path: string, bytes: Uint8Array): Promise<void> {
+  return writeToFile(fileStorage, path, (writer) => writer.write(bytes));
+}

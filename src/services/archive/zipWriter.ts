@@ -76,11 +76,11 @@ function createEntryEncoder(zip: JSZip, names: readonly string[]): EntryEncoder 
   };
 }
 
-/** Writes `entries` uncompressed and in order, holding one in memory at a time. The caller removes a partial file. */
+/** Writes `entries` (at least one) uncompressed and in order, holding one in memory at a time. The caller removes a partial file. */
 export async function writeZipArchive(
   context: ServiceContext,
   outputPath: string,
-  entries: readonly [ZipEntry, ...ZipEntry[]],
+  entries: readonly ZipEntry[],
   onEntryWritten: (entryIndex: number) => void,
 ): Promise<void> {
   checkArchiveLimits(entries);

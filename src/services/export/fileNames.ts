@@ -12,9 +12,12 @@ function buildStem(text: string, fallback: string): string {
   return escapeFileName(text, fallback).slice(0, MAX_STEM_LENGTH);
 }
 
-/** "North-Ridge_2026-03-02_0830.kmz", in the device's zone. */
+/** "North-Ridge_2026-03-02_0830", in the device's zone. */
+export function buildProjectFileStem(projectName: string, date: Date): string {
+  return `${buildStem(projectName, 'Samples')}_${format(date, 'yyyy-MM-dd_HHmm')}`;
+}
 export function buildExportFileName(projectName: string, exportFormat: ExportFormat, date: Date): string {
-  return `${buildStem(projectName, 'Samples')}_${format(date, 'yyyy-MM-dd_HHmm')}.${exportFormat}`;
+  return `${buildProjectFileStem(projectName, date)}.${exportFormat}`;
 }
 
 /**

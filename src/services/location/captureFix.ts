@@ -17,22 +17,24 @@ export function refineInitialFix(
 export type FixDecision =
   | { kind: 'unavailable' }
   | { kind: 'store'; fix: PositionFix }
-  | { kind: 'confirmStale'; fix: PositionFix }
+  | { kind: 'confirmStale' | 'confirmResumed'; fix: PositionFix }
   | { kind: 'chooseAfterMove'; initialFix: PositionFix; liveFix: PositionFix };
 
 interface FixCandidates {
   initialFix: PositionFix | null;
   liveFix: PositionFix | null;
   nowMs: number;
+  /** The form was restored from a draft, possibly far from its sample. */
+  isResumed: boolean;
 }
 
 /** Which fix Save stores, or what it must ask first. */
-export function decideFixToStore({ initialFix, liveFix, nowMs }: FixCandidates): FixDecision {
+export function decideFixToStore({ initialFix, liveFix, nowMs, isResumed }: FixCandidates): FixDecision {
   if (!liveFix || isFixStale(liveFix, nowMs)) {
     if (initialFix) return { kind: 'store', fix: initialFix };
     return liveFix ? { kind: 'confirmStale', fix: liveFix } : { kind: 'unavailable' };
   }
-  if (!initialFix) return { kind: 'store', fix: liveFix };
+  if (!initialFix) return { kind: isResumed ? 'confirmResumed' : 'store', fix: liveFix };
   if (!doFixesAgree(initialFix, liveFix)) return { kind: 'chooseAfterMove', initialFix, liveFix };
-  return { kind: 'store', fix: pickMoreAccurateFix(initialFix, liveFix) };
+  return { kind: 'store', fix: isResumed ? initialFix : pickMoreAccurateFix(initialFix, liveFix) };
 }

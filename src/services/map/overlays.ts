@@ -91,7 +91,7 @@ const createSelectionOverlay = defineOverlay('selection', [
   {
     type: 'circle',
     paint: {
-      'circle-radius': 15,
+      'circle-radius': 11,
       'circle-opacity': 0,
       'circle-stroke-color': colors.accent,
       'circle-stroke-width': 4,

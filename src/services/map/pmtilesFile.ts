@@ -1,5 +1,6 @@
 import type { Header } from 'pmtiles';
 
+import { readFromFile } from '@/services/storage/fileInput';
 import type { FileStorage } from '@/types/fileStorage.types';
 
 const HEADER_BYTES = 127;
@@ -8,14 +9,11 @@ const MAGIC = 'PMTiles\x03';
 /** Null when the file is not a whole PMTiles version 3 archive. */
 export async function readPmtilesHeader(fileStorage: FileStorage, path: string): Promise<Header | null> {
   const { bytesToHeader } = await import('pmtiles');
-  const reader = await fileStorage.openReader(path);
-  try {
+  return readFromFile(fileStorage, path, async (reader) => {
     const bytes = await reader.read(0, HEADER_BYTES);
     if (bytes.length < HEADER_BYTES || String.fromCharCode(...bytes.subarray(0, MAGIC.length)) !== MAGIC)
       return null;
     const header = bytesToHeader(bytes.slice().buffer);
     return header.tileDataOffset + (header.tileDataLength ?? 0) <= reader.sizeBytes ? header : null;
-  } finally {
-    await reader.close();
-  }
+  });
 }

@@ -1,6 +1,7 @@
+import { createEventLoopYielder } from '@/services/archive/eventLoop';
 import type { ServiceContext } from '@/services/serviceContext';
 import { detectFullStorage } from '@/services/storage/storageErrors';
-import { getPhotoPath, getThumbnailPath } from '@/services/storage/storagePaths';
+import { getPhotoPath, getThumbnailPath, listPhotoFilePaths } from '@/services/storage/storagePaths';
 import type { PickedPhoto } from '@/types/photo.types';
 import type { FormPhoto } from '@/types/sampleForm.types';
 import type { PhotoQuality } from '@/types/settings.types';
@@ -22,7 +23,9 @@ const THUMBNAIL_ENCODING = { maxEdgePx: 480, quality: 0.7 };
  * the user's change is already committed, and an unreferenced file loses no data.
  */
 export async function deletePhotoFiles({ fileStorage }: ServiceContext, photoPaths: string[]): Promise<void> {
-  for (const path of photoPaths.flatMap((photoPath) => [photoPath, getThumbnailPath(photoPath)])) {
+  const yieldIfDue = createEventLoopYielder();
+  for (const path of photoPaths.flatMap(listPhotoFilePaths)) {
+    await yieldIfDue();
     await fileStorage.deleteFile(path).catch((error: unknown) => logError(`deleteFile(${path})`, error));
   }
 }

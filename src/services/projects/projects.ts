@@ -1,3 +1,4 @@
+import { listDrafts } from '@/services/drafts/drafts';
 import { deletePhotoFiles } from '@/services/photos/photoFiles';
 import type { ServiceContext } from '@/services/serviceContext';
 import { RecordNotFoundError, requireRecord } from '@/services/storage/requireRecord';
@@ -40,6 +41,7 @@ export async function createProject(context: ServiceContext, input: ProjectInput
     id: context.device.generateUuid(),
     ...parseProjectInput(input),
     nextSeq: 1,
+    lastBackupAt: null,
     createdAt: now,
     updatedAt: now,
   };
@@ -87,11 +89,12 @@ export function isDeletionConfirmed(project: Project, typedName: string): boolea
 export function deleteProject(context: ServiceContext, projectId: string): Promise<void> {
   return context.runExclusive(async () => {
     const photos = await context.repository.listProjectPhotos(projectId);
+    const drafts = (await listDrafts(context)).filter((draft) => draft.projectId === projectId);
     await context.commitChanges({ remove: { projects: [projectId] } });
-    await deletePhotoFiles(
-      context,
-      photos.map((photo) => photo.fileUri),
-    );
+    await deletePhotoFiles(context, [
+      ...photos.map((photo) => photo.fileUri),
+      ...drafts.flatMap((draft) => draft.form.importedPhotoPaths),
+    ]);
     await context.fileStorage
       .deleteDirectory(getProjectExportDirectory(projectId))
       .catch((error: unknown) => logError(`Deleting the exports of project ${projectId}`, error));

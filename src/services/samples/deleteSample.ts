@@ -8,13 +8,14 @@ export function deleteSample(context: ServiceContext, sampleUuid: string): Promi
     const sample = await requireRecord(context, 'samples', sampleUuid);
     const project = await requireRecord(context, 'projects', sample.projectId);
     const photos = await context.repository.listSamplePhotos(sampleUuid);
+    const draft = await context.repository.getRecord('drafts', sampleUuid);
     await context.commitChanges({
       remove: { samples: [sampleUuid] },
       save: { projects: [{ ...project, updatedAt: new Date().toISOString() }] },
     });
-    await deletePhotoFiles(
-      context,
-      photos.map((photo) => photo.fileUri),
-    );
+    await deletePhotoFiles(context, [
+      ...photos.map((photo) => photo.fileUri),
+      ...(draft?.form.importedPhotoPaths ?? []),
+    ]);
   });
 }

@@ -19,6 +19,15 @@ const EMPTY_TEXTS: Record<SampleTextField, string> = {
   lon: '',
 };
 
+const UNTOUCHED_STATE = {
+  initialFix: null,
+  firstInput: null,
+  importedPhotoPaths: [],
+  removedPhotoIds: [],
+  isPickerOpen: false,
+  isResumed: false,
+} satisfies Partial<SampleForm>;
+
 export function getSamplePosition({
   lat,
   lon,
@@ -49,10 +58,8 @@ export async function createCaptureForm(context: ServiceContext, projectId: stri
     type: 'soil',
     isManual: false,
     fixedPosition: null,
-    initialFix: null,
-    firstInput: null,
     photos: [],
-    importedPhotoPaths: [],
+    ...UNTOUCHED_STATE,
   };
 }
 
@@ -77,9 +84,7 @@ export async function createEditForm(context: ServiceContext, sampleUuid: string
     type: sample.type,
     isManual: sample.positionSource === 'manual',
     fixedPosition: getSamplePosition(sample),
-    initialFix: null,
-    firstInput: null,
     photos: photos.map(convertToFormPhoto),
-    importedPhotoPaths: [],
+    ...UNTOUCHED_STATE,
   };
 }

@@ -1,3 +1,4 @@
+import { getDraftId } from '@/services/drafts/drafts';
 import { deletePhotoFiles } from '@/services/photos/photoFiles';
 import type { ServiceContext } from '@/services/serviceContext';
 import { requireRecord } from '@/services/storage/requireRecord';
@@ -68,7 +69,7 @@ function getNextSequenceNumber(project: Project, { suggestion }: SampleForm, sam
     : project.nextSeq;
 }
 
-/** Stores the sample, its photos and `nextSeq` in one transaction, then deletes the files of removed photos. */
+/** Stores the sample, its photos and `nextSeq` and removes its draft, in one transaction. Files are deleted after it. */
 export function saveSample(context: ServiceContext, request: SaveRequest): Promise<Sample> {
   const { form } = request;
   return context.runExclusive(async () => {
@@ -84,11 +85,11 @@ export function saveSample(context: ServiceContext, request: SaveRequest): Promi
     const photos = buildPhotos(request);
     const isUnused = (path: string): boolean => photos.every((photo) => photo.fileUri !== path);
     const storedPhotos = await context.repository.listSamplePhotos(sample.id);
-    const removedPhotos = storedPhotos.filter((photo) => isUnused(photo.fileUri));
+    const removedPhotos = storedPhotos.filter((photo) => form.removedPhotoIds.includes(photo.id));
     const nextSeq = getNextSequenceNumber(project, form, sample);
 
     await context.commitChanges({
-      remove: { photos: removedPhotos.map((photo) => photo.id) },
+      remove: { photos: removedPhotos.map((photo) => photo.id), drafts: [getDraftId(form)] },
       save: { projects: [{ ...project, nextSeq, updatedAt: sample.updatedAt }], samples: [sample], photos },
     });
     await deletePhotoFiles(context, [

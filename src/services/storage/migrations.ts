@@ -11,7 +11,8 @@ const SCHEMA_VERSION_1 = `
     idPrefix TEXT NOT NULL,
     nextSeq INTEGER NOT NULL,
     createdAt TEXT NOT NULL,
-    updatedAt TEXT NOT NULL
+    updatedAt TEXT NOT NULL,
+    lastBackupAt TEXT
   );
 
   CREATE TABLE samples (
@@ -40,6 +41,7 @@ const SCHEMA_VERSION_1 = `
   );
   CREATE UNIQUE INDEX samplesBySampleId ON samples (projectId, sampleIdKey);
   CREATE INDEX samplesByCaptureTime ON samples (projectId, capturedAt, id);
+  CREATE INDEX samplesByUpdateTime ON samples (projectId, updatedAt);
 
   CREATE TABLE photos (
     id TEXT PRIMARY KEY NOT NULL,
@@ -69,6 +71,14 @@ const SCHEMA_VERSION_1 = `
     fileUri TEXT,
     error TEXT,
     createdAt TEXT NOT NULL
+  );
+
+  CREATE TABLE drafts (
+    id TEXT PRIMARY KEY NOT NULL,
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    editedSampleUuid TEXT REFERENCES samples ON DELETE CASCADE,
+    form TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
   );
 
   CREATE TABLE settings (name TEXT PRIMARY KEY NOT NULL, json TEXT NOT NULL);

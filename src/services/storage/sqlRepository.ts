@@ -18,7 +18,9 @@ import { writeChanges } from './writeChanges';
 const PROJECT_COUNT_COLUMNS = `,
   (SELECT count(*) FROM samples WHERE projectId = projects.id) AS sampleCount,
   (SELECT count(*) FROM samples JOIN photos ON photos.sampleId = samples.id
-    WHERE projectId = projects.id) AS photoCount`;
+    WHERE projectId = projects.id) AS photoCount,
+  (SELECT count(*) FROM samples WHERE projectId = projects.id
+    AND updatedAt > coalesce(projects.lastBackupAt, '')) AS changedSampleCount`;
 
 const SAMPLE_PHOTO_COLUMNS = `,
   (SELECT count(*) FROM photos WHERE photos.sampleId = samples.id) AS photoCount,
@@ -91,6 +93,13 @@ export function createSqlRepository(
     async getSettings() {
       const rows = await queryRows<{ name: string; json: string }>('SELECT name, json FROM settings');
       return Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)]));
+    },
+
+    listRecords: (table) => selectRecords(table, '', []),
+
+    async listPhotoPaths() {
+      const rows = await queryRows<{ fileUri: string }>('SELECT fileUri FROM photos');
+      return rows.map((row) => row.fileUri);
     },
 
     listProjectSummaries: () => selectSummaries('ORDER BY updatedAt DESC', []),

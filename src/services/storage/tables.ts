@@ -3,8 +3,13 @@ import { normalizeKey } from '@/utils/text';
 
 import { buildSearchKey } from './sampleKeys';
 
-/** `boolean` is stored as 0 or 1; `scalar` as it is. */
-type ColumnKind = 'scalar' | 'boolean';
+/** How a field that SQLite has no type for is stored. A `scalar` field is stored as it is. */
+const CODECS = {
+  boolean: { encode: Number, decode: (value: unknown): boolean => value === 1 },
+  json: { encode: JSON.stringify, decode: (value: unknown): unknown => JSON.parse(String(value)) },
+};
+
+type ColumnKind = 'scalar' | keyof typeof CODECS;
 
 interface TableDefinition<Row> {
   /** Every field of the record. A column has its field's name. */
@@ -22,6 +27,7 @@ const TABLES: { [Table in TableName]: TableDefinition<SurveyRecords[Table]> } = 
       site: 'scalar',
       idPrefix: 'scalar',
       nextSeq: 'scalar',
+      lastBackupAt: 'scalar',
       createdAt: 'scalar',
       updatedAt: 'scalar',
     },
@@ -85,6 +91,15 @@ const TABLES: { [Table in TableName]: TableDefinition<SurveyRecords[Table]> } = 
       createdAt: 'scalar',
     },
   },
+  drafts: {
+    columns: {
+      id: 'scalar',
+      projectId: 'scalar',
+      editedSampleUuid: 'scalar',
+      form: 'json',
+      updatedAt: 'scalar',
+    },
+  },
 };
 
 export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
@@ -118,7 +133,7 @@ export function encodeRecords<Table extends TableName>(
   for (const record of records) {
     for (const [column, kind] of columns) {
       const value = record[column as keyof typeof record];
-      parameters.push(kind === 'boolean' ? Number(value) : (value as SqlValue));
+      parameters.push(kind === 'scalar' ? (value as SqlValue) : CODECS[kind].encode(value));
     }
     for (const deriveValue of deriveFunctions) parameters.push(deriveValue(record));
   }
@@ -128,7 +143,7 @@ export function encodeRecords<Table extends TableName>(
 /** Converts the rows in place, which avoids a copy of every record on large reads. */
 export function decodeRows<Row>(table: TableName, rows: Record<string, unknown>[]): Row[] {
   for (const [column, kind] of listColumns(table)) {
-    if (kind === 'boolean') for (const row of rows) row[column] = row[column] === 1;
+    if (kind !== 'scalar') for (const row of rows) row[column] = CODECS[kind].decode(row[column]);
   }
   return rows as Row[];
 }

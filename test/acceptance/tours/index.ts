@@ -1,5 +1,6 @@
+import { BACKUP_TOURS } from './backupTours';
 import { CAPTURE_TOURS } from './captureTours';
 import { MAP_TOURS } from './mapTours';
 import { REVIEW_TOURS } from './reviewTours';
 
-export const TOURS = [...CAPTURE_TOURS, ...REVIEW_TOURS, ...MAP_TOURS];
+export const TOURS = [...CAPTURE_TOURS, ...REVIEW_TOURS, ...MAP_TOURS, ...BACKUP_TOURS];

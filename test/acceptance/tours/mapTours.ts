@@ -12,7 +12,7 @@ export const MAP_TOURS = [
       await app.tap('Search');
       await app.fillFields({ 'Search by ID or text': 'B horizon' });
       await visit('map-search');
-      await app.openItem('SS-023');
+      await app.tap(/SS-023/);
       await app.expectText(/ away · /);
       await visit('map-selected');
       await setScenario(app.page, 'network', 'offline');

@@ -5,7 +5,8 @@ import { buildFix, moveNorth } from '../../support/formBuilders';
 const NOW_MS = 1_000_000;
 const buildFixAt = (distanceM, accuracyM, ageMs = 0) =>
   buildFix({ lat: moveNorth(-33.5, distanceM), accuracyM, receivedAtMs: NOW_MS - ageMs });
-const decideFix = (initialFix, liveFix) => decideFixToStore({ initialFix, liveFix, nowMs: NOW_MS });
+const decideFix = (initialFix, liveFix, isResumed = false) =>
+  decideFixToStore({ initialFix, liveFix, nowMs: NOW_MS, isResumed });
 
 describe('refineInitialFix', () => {
   test('replaces a fix worse than the threshold with a better one that agrees', () => {
@@ -51,6 +52,14 @@ describe('decideFixToStore', () => {
 
   test('asks before storing a fix older than 10 s', () => {
     expect(decideFix(null, buildFixAt(0, 4, 10_001)).kind).toBe('confirmStale');
+  });
+
+  test('keeps the initial fix of a resumed draft over a better one nearby', () => {
+    expect(decideFix(buildFixAt(0, 30), buildFixAt(25, 3), true).fix.accuracyM).toBe(30);
+  });
+
+  test('asks before giving the live fix to a resumed draft that has none', () => {
+    expect(decideFix(null, buildFixAt(0, 3), true).kind).toBe('confirmResumed');
   });
 
   test('stores the initial fix when the signal is lost', () => {

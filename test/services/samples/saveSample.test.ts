@@ -97,9 +97,13 @@ describe('an edit', () => {
   test('deletes the row and files of a removed photo', async () => {
     const { context, platform, insertSample, insertPhoto } = await createTestContext();
     const sample = await insertSample();
-    await insertPhoto(sample);
+    const photo = await insertPhoto(sample);
 
-    await saveEdit(context, { ...(await createEditForm(context, sample.id)), photos: [] });
+    await saveEdit(context, {
+      ...(await createEditForm(context, sample.id)),
+      photos: [],
+      removedPhotoIds: [photo.id],
+    });
 
     expect(await context.repository.listSamplePhotos(sample.id)).toEqual([]);
     expect(platform.fileStorage.files.size).toBe(0);

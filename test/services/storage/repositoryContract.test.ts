@@ -132,6 +132,37 @@ describe.each([
     expect(await repository.countSamples({ projectId: project.id })).toBe(452);
   });
 
+  test('counts the samples changed since the last backup', async () => {
+    const projects = [{ ...project, lastBackupAt: older.updatedAt }];
+
+    await repository.applyChanges({
+      save: { projects, samples: [{ ...newer, updatedAt: newer.capturedAt }] },
+    });
+
+    expect(await repository.getProjectSummary(project.id)).toMatchObject({ changedSampleCount: 1 });
+  });
+
+  test('lists the path of every photo', async () => {
+    expect((await repository.listPhotoPaths()).sort()).toEqual(photos.map((photo) => photo.fileUri).sort());
+  });
+
+  test('removes an edit draft with its sample and keeps the capture draft', async () => {
+    const captureDraft = {
+      id: project.id,
+      projectId: project.id,
+      editedSampleUuid: null,
+      form: { texts: { notes: 'a\0b' } },
+      updatedAt: older.updatedAt,
+    };
+    await repository.applyChanges({
+      save: { drafts: [captureDraft, { ...captureDraft, id: older.id, editedSampleUuid: older.id }] },
+    });
+
+    await repository.applyChanges({ remove: { samples: [older.id] } });
+
+    expect(await repository.listRecords('drafts')).toEqual([captureDraft]);
+  });
+
   test('merges settings', async () => {
     await repository.applyChanges({ settings: { accuracyWarnM: 5, placeLookup: false } });
     await repository.applyChanges({ settings: { placeLookup: true } });

@@ -1,0 +1,137 @@
+import { createEventLoopYielder } from '@/services/archive/eventLoop';
+import { deletePhotoFiles } from '@/services/photos/photoFiles';
+import type { ServiceContext } from '@/services/serviceContext';
+import { detectFullStorage } from '@/services/storage/storageErrors';
+import { getPhotoPath, getThumbnailPath } from '@/services/storage/storagePaths';
+import { TEXT_LIMITS } from '@/services/textLimits';
+import type { Photo } from '@/types/photo.types';
+import type { Project } from '@/types/project.types';
+import type { SurveyChanges } from '@/types/repository.types';
+import { UserFacingError } from '@/utils/errors';
+
+import type { BackupManifest } from './backupFormat';
+import {
+  listClashingIds,
+  listReplacements,
+  planRestore,
+  type RestorePlan,
+  type StagedBackup,
+} from './restorePlan';
+
+const SEPARATE_NAME_SUFFIX = ' (restored)';
+
+/** `backupSampleIds` holds `Sample.id` of each conflict for which the backup's version is kept. */
+export type RestoreChoice = { mode: 'merge'; backupSampleIds: string[] } | { mode: 'separate' };
+
+interface FileMove {
+  /** The photo's name in the backup. */
+  entryName: string;
+  photoPath: string;
+}
+
+interface RestoreSteps {
+  project: Project;
+  records: NonNullable<SurveyChanges['save']>;
+  newFiles: FileMove[];
+  repairedFiles: FileMove[];
+}
+
+function keepFileName({ fileUri }: Photo): FileMove {
+  return { entryName: fileUri, photoPath: fileUri };
+}
+
+function buildMergeSteps(
+  manifest: BackupManifest,
+  plan: RestorePlan,
+  backupSampleIds: string[],
+): RestoreSteps {
+  const clashingIds = listClashingIds(plan, backupSampleIds);
+  if (clashingIds.length > 0)
+    throw new UserFacingError(`Different samples share the ID ${clashingIds.join(', ')}.`);
+  const replacements = listReplacements(plan, backupSampleIds);
+  const baseProject = plan.storedProject ?? { ...manifest.project, lastBackupAt: manifest.createdAt };
+  return {
+    project: {
+      ...baseProject,
+      nextSeq: Math.max(baseProject.nextSeq, manifest.project.nextSeq),
+      updatedAt:
+        baseProject.updatedAt > manifest.project.updatedAt
+          ? baseProject.updatedAt
+          : manifest.project.updatedAt,
+    },
+    records: {
+      samples: [...replacements.map(({ sample }) => sample), ...plan.newSamples],
+      photos: [...replacements.flatMap(({ photos }) => photos), ...plan.newPhotos],
+    },
+    newFiles: plan.newPhotos.map(keepFileName),
+    repairedFiles: plan.repairedPhotos.map(keepFileName),
+  };
+}
+
+/** Every record gets a new UUID, so that the copy shares nothing with the original. */
+function buildSeparateSteps({ device }: ServiceContext, manifest: BackupManifest): RestoreSteps {
+  const newIds = new Map<string, string>();
+  function getNewId(oldId: string): string {
+    const newId = newIds.get(oldId) ?? device.generateUuid();
+    newIds.set(oldId, newId);
+    return newId;
+  }
+  const projectId = getNewId(manifest.project.id);
+  const suffixedName = manifest.project.name + SEPARATE_NAME_SUFFIX;
+  const name = suffixedName.length <= TEXT_LIMITS.projectName ? suffixedName : manifest.project.name;
+  return {
+    project: { ...manifest.project, id: projectId, name, lastBackupAt: null },
+    records: {
+      samples: manifest.samples.map((sample) => ({ ...sample, id: getNewId(sample.id), projectId })),
+      photos: manifest.photos.map((photo) => {
+        const id = getNewId(photo.id);
+        return { ...photo, id, sampleId: getNewId(photo.sampleId), fileUri: getPhotoPath(id) };
+      }),
+    },
+    newFiles: manifest.photos.map((photo) => ({
+      entryName: photo.fileUri,
+      photoPath: getPhotoPath(getNewId(photo.id)),
+    })),
+    repairedFiles: [],
+  };
+}
+
+async function moveStagedFiles(
+  { fileStorage }: ServiceContext,
+  directory: string,
+  moves: FileMove[],
+): Promise<void> {
+  const yieldIfDue = createEventLoopYielder();
+  for (const { entryName, photoPath } of moves) {
+    await fileStorage.moveFile(`${directory}/${entryName}`, photoPath);
+    await fileStorage.moveFile(`${directory}/${getThumbnailPath(entryName)}`, getThumbnailPath(photoPath));
+    await yieldIfDue();
+  }
+}
+
+/** Moves the photo files into place, then writes every row in one transaction. A failure removes the new files. */
+export function applyRestore(
+  context: ServiceContext,
+  staged: StagedBackup,
+  choice: RestoreChoice,
+): Promise<Project> {
+  return context.runExclusive(async () => {
+    const { project, records, newFiles, repairedFiles } =
+      choice.mode === 'merge'
+        ? buildMergeSteps(staged.manifest, await planRestore(context, staged), choice.backupSampleIds)
+        : buildSeparateSteps(context, staged.manifest);
+    try {
+      await detectFullStorage(context.fileStorage, () =>
+        moveStagedFiles(context, staged.directory, [...newFiles, ...repairedFiles]),
+      );
+      await context.commitChanges({ save: { ...records, projects: [project] } });
+    } catch (error) {
+      await deletePhotoFiles(
+        context,
+        newFiles.map(({ photoPath }) => photoPath),
+      );
+      throw error;
+    }
+    return project;
+  });
+}

@@ -1,0 +1,146 @@
+import { writeArchiveParts, type ArchiveFile } from '@/services/archive/archiveParts';
+import { encodeUtf8 } from '@/services/archive/bytes';
+import { createEventLoopYielder } from '@/services/archive/eventLoop';
+import type { ZipEntry } from '@/services/archive/zipWriter';
+import { buildProjectFileStem } from '@/services/export/fileNames';
+import { throwIfCancelled, type JobControl } from '@/services/jobs';
+import { writeThumbnail } from '@/services/photos/photoFiles';
+import type { ServiceContext } from '@/services/serviceContext';
+import { requireRecord } from '@/services/storage/requireRecord';
+import { getThumbnailPath, listPhotoFilePaths } from '@/services/storage/storagePaths';
+import type { Photo } from '@/types/photo.types';
+import type { Sample } from '@/types/sample.types';
+import { groupByKey } from '@/utils/arrays';
+
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  CHECKSUMS_NAME,
+  MANIFEST_NAME,
+  computeChecksum,
+  type BackupManifest,
+} from './backupFormat';
+
+// Generous allowances for splitting into parts. They also keep a part under zip's limit of 65,535 entries.
+const SAMPLE_RECORD_BYTES = 2_000;
+const THUMBNAIL_BYTES = 100_000;
+const CHECKSUM_LINE_BYTES = 100;
+
+export interface Backup {
+  createdAt: string;
+  files: ArchiveFile[];
+  sampleCount: number;
+  photoCount: number;
+  sampleIdsWithMissingPhotos: string[];
+}
+
+/** The photos whose files exist. A missing thumbnail is made again. */
+async function listIntactPhotos(
+  context: ServiceContext,
+  photos: Photo[],
+  signal: AbortSignal,
+): Promise<Photo[]> {
+  const yieldIfDue = createEventLoopYielder();
+  const intactPhotos: Photo[] = [];
+  for (const photo of photos) {
+    throwIfCancelled(signal);
+    await yieldIfDue();
+    if (!(await context.fileStorage.getFileSize(photo.fileUri))) continue;
+    if (!(await context.fileStorage.getFileSize(getThumbnailPath(photo.fileUri))))
+      await writeThumbnail(context, photo.fileUri);
+    intactPhotos.push(photo);
+  }
+  return intactPhotos;
+}
+
+/** The checksums come last, so that each file is read only once. */
+function buildBackupEntries({ fileStorage }: ServiceContext, manifest: BackupManifest): ZipEntry[] {
+  const checksums: Record<string, string> = {};
+  const buildCheckedEntry = (
+    name: string,
+    maxSizeBytes: number,
+    readBytes: ZipEntry['readBytes'],
+  ): ZipEntry => ({
+    name,
+    maxSizeBytes,
+    async readBytes() {
+      const bytes = await readBytes();
+      checksums[name] = computeChecksum(bytes);
+      return bytes;
+    },
+  });
+
+  const manifestBytes = encodeUtf8(JSON.stringify(manifest));
+  const entries = [
+    buildCheckedEntry(MANIFEST_NAME, manifestBytes.length, async () => manifestBytes),
+    ...manifest.photos.flatMap((photo) =>
+      listPhotoFilePaths(photo.fileUri).map((path) =>
+        buildCheckedEntry(path, path === photo.fileUri ? photo.sizeBytes : THUMBNAIL_BYTES, () =>
+          fileStorage.readFile(path),
+        ),
+      ),
+    ),
+  ];
+  const readChecksums = async (): Promise<Uint8Array> => encodeUtf8(JSON.stringify(checksums));
+  return [
+    ...entries,
+    { name: CHECKSUMS_NAME, maxSizeBytes: entries.length * CHECKSUM_LINE_BYTES, readBytes: readChecksums },
+  ];
+}
+
+export async function createBackup(
+  context: ServiceContext,
+  projectId: string,
+  control: JobControl,
+  maxPartBytes?: number,
+): Promise<Backup> {
+  const createdAt = new Date();
+  const [{ lastBackupAt, ...project }, samples, storedPhotos] = await context.runExclusive(() =>
+    Promise.all([
+      requireRecord(context, 'projects', projectId),
+      context.repository.listSamples(projectId),
+      context.repository.listProjectPhotos(projectId),
+    ]),
+  );
+  const intactPhotos = await listIntactPhotos(context, storedPhotos, control.signal);
+  const storedPhotosBySample = groupByKey(storedPhotos, (photo) => photo.sampleId);
+  const intactPhotosBySample = groupByKey(intactPhotos, (photo) => photo.sampleId);
+  const getPhotos = (sample: Sample): Photo[] => intactPhotosBySample.get(sample.id) ?? [];
+
+  const files = await writeArchiveParts(context, control, {
+    fileStem: `${buildProjectFileStem(project.name, createdAt)}_backup`,
+    items: samples,
+    maxPartBytes,
+    getSizeBytes: (sample) =>
+      getPhotos(sample).reduce((sum, photo) => sum + photo.sizeBytes + THUMBNAIL_BYTES, SAMPLE_RECORD_BYTES),
+    buildEntries: (partSamples, partNumber, partCount) =>
+      buildBackupEntries(context, {
+        format: BACKUP_FORMAT,
+        version: BACKUP_VERSION,
+        createdAt: createdAt.toISOString(),
+        partNumber,
+        partCount,
+        project,
+        samples: partSamples,
+        photos: partSamples.flatMap(getPhotos),
+      }),
+  });
+
+  return {
+    createdAt: createdAt.toISOString(),
+    files,
+    sampleCount: samples.length,
+    photoCount: intactPhotos.length,
+    sampleIdsWithMissingPhotos: samples
+      .filter((sample) => getPhotos(sample).length < (storedPhotosBySample.get(sample.id)?.length ?? 0))
+      .map((sample) => sample.sampleId),
+  };
+}
+
+/** Call it once every part has left the app; a file that exists only in private storage is no backup. */
+export function recordBackup(context: ServiceContext, projectId: string, backup: Backup): Promise<void> {
+  return context.runExclusive(async () => {
+    const project = await requireRecord(context, 'projects', projectId);
+    await context.commitChanges({ save: { projects: [{ ...project, lastBackupAt: backup.createdAt }] } });
+  });
+}
