@@ -32,6 +32,12 @@ export interface ExportPhoto extends Photo {
   fileName: string;
 }
 
+/** A photo with the stored file to embed for it, which is its original or its thumbnail. */
+export interface EmbeddedPhoto extends ExportPhoto {
+  sourcePath: string;
+  sourceSizeBytes: number;
+}
+
 export interface ExportSample extends Sample {
   /** YYYY-MM-DD at the capture offset. */
   capturedOn: string;
@@ -62,7 +68,7 @@ export type ProgressListener = (progress: ExportProgress) => void;
 /** The input of a format's writer. */
 export interface ExportTask extends ExportData {
   /** The photos to embed, by `Sample.id`. Each one's file exists. */
-  embeddedPhotos: Map<string, ExportPhoto[]>;
+  embeddedPhotos: Map<string, EmbeddedPhoto[]>;
   outputPath: string;
   onProgress: ProgressListener;
 }

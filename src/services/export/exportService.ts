@@ -3,10 +3,10 @@ import type { ServiceContext } from '@/services/serviceContext';
 import { detectFullStorage } from '@/services/storage/storageErrors';
 import { getProjectExportDirectory, getTemporaryPath } from '@/services/storage/storagePaths';
 import type {
+  EmbeddedPhoto,
   ExportData,
   ExportFile,
   ExportJob,
-  ExportPhoto,
   ExportRequest,
   ExportResult,
   ExportSample,
@@ -37,18 +37,19 @@ async function findPhotoFiles(
   context: ServiceContext,
   job: ExportJob,
   samples: ExportSample[],
-): Promise<{ existingPhotos: ExportPhoto[]; sampleIdsWithMissingPhotos: string[] }> {
+): Promise<{ existingPhotos: EmbeddedPhoto[]; sampleIdsWithMissingPhotos: string[] }> {
   const { getPhotoSourcePath } = FORMAT_DEFINITIONS[job.format];
   if (!job.includePhotos || !getPhotoSourcePath)
     return { existingPhotos: [], sampleIdsWithMissingPhotos: [] };
 
-  const existingPhotos: ExportPhoto[] = [];
+  const existingPhotos: EmbeddedPhoto[] = [];
   const incompleteSampleIds = new Set<string>();
   const yieldIfDue = createEventLoopYielder();
   for (const sample of samples) {
     for (const photo of sample.photos) {
-      const sizeBytes = await context.fileStorage.getFileSize(getPhotoSourcePath(photo));
-      if (sizeBytes) existingPhotos.push(photo);
+      const sourcePath = getPhotoSourcePath(photo);
+      const sourceSizeBytes = await context.fileStorage.getFileSize(sourcePath);
+      if (sourceSizeBytes) existingPhotos.push({ ...photo, sourcePath, sourceSizeBytes });
       else incompleteSampleIds.add(sample.sampleId);
       await yieldIfDue();
     }
