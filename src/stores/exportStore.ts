@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { runExport, shareExportFile } from '@/services/export/exportService';
+import { runExport } from '@/services/export/exportService';
+import { JobCancelledError } from '@/services/jobs';
 import type { ServiceContext } from '@/services/serviceContext';
 import type {
   DateRange,
-  ExportFile,
   ExportFormat,
   ExportJob,
   ExportProgress,
@@ -19,23 +19,32 @@ export type RangeMode = 'all' | 'today' | 'custom';
 export interface ExportOptions {
   format: ExportFormat;
   includePhotos: boolean;
+  hasSmallPhotos: boolean;
   rangeMode: RangeMode;
   /** Applies when `rangeMode` is "custom". */
   customRange: Record<keyof DateRange, string>;
 }
 
-export type ExportRun = { status: 'idle' } | { status: 'building'; progress: ExportProgress } | ExportResult;
+export type ExportRun =
+  | { status: 'idle' }
+  | { status: 'building'; progress: ExportProgress }
+  | { status: 'cancelling' }
+  | ExportResult
+  /** The request failed before a job was stored. */
+  | { status: 'failed'; jobId: null; error: string };
+
+export function isRunActive({ status }: ExportRun): boolean {
+  return status === 'building' || status === 'cancelling';
+}
 
 interface ExportState {
   options: ExportOptions;
   run: ExportRun;
-  isSharing: boolean;
-  shareError: string | null;
   /** Ignored while a file is being built. Clears the last result, which no longer matches the options. */
   updateOptions: (changes: Partial<ExportOptions>) => void;
-  /** Builds the file, then opens the share sheet. Never rejects: failures land in `run` and `shareError`. */
-  startExport: () => Promise<void>;
-  shareFile: (file: ExportFile) => Promise<void>;
+  /** Never rejects. Resolves with the final `run`, or with the active one when a file is already being built. */
+  startExport: () => Promise<ExportRun>;
+  cancelExport: () => void;
 }
 
 export type ExportStore = StoreApi<ExportState>;
@@ -51,19 +60,29 @@ export function buildExportRequest(projectId: string, options: ExportOptions): E
     projectId,
     format: options.format,
     includePhotos: options.includePhotos,
+    hasSmallPhotos: options.hasSmallPhotos,
     ...ranges[options.rangeMode],
   };
 }
 
-/** Opens on the failed state of `failedJob`, so that Retry repeats its request. */
+/** Restores the options and the error of a failed job, so that `startExport` repeats its request. */
 export function showFailedJob(
   store: ExportStore,
-  { format, includePhotos, from, to, error }: ExportJob,
+  { id, format, includePhotos, hasSmallPhotos, from, to, error }: ExportJob,
 ): void {
-  const range =
-    from !== null && to !== null ? { rangeMode: 'custom' as const, customRange: { from, to } } : {};
-  store.getState().updateOptions({ format, includePhotos, ...range });
-  store.setState({ run: { status: 'failed', error: error ?? '' } });
+  const range: Partial<ExportOptions> =
+    from !== null && to !== null ? { rangeMode: 'custom', customRange: { from, to } } : { rangeMode: 'all' };
+  store.getState().updateOptions({ format, includePhotos, hasSmallPhotos, ...range });
+  store.setState({ run: { status: 'failed', jobId: id, error: error ?? '' } });
+}
+
+function getRejectedRun(error: unknown): ExportRun {
+  if (error instanceof JobCancelledError) return { status: 'idle' };
+  return {
+    status: 'failed',
+    jobId: null,
+    error: getUserMessage(error, 'Your samples are still on this phone. Try again.'),
+  };
 }
 
 export function createExportStore(
@@ -71,48 +90,34 @@ export function createExportStore(
   projectId: string,
   customRange: ExportOptions['customRange'],
 ): ExportStore {
+  let abortController: AbortController | null = null;
+
   return createStore<ExportState>((set, get) => ({
-    options: { format: 'kmz', includePhotos: true, rangeMode: 'all', customRange },
+    options: { format: 'kmz', includePhotos: true, hasSmallPhotos: false, rangeMode: 'all', customRange },
     run: { status: 'idle' },
-    isSharing: false,
-    shareError: null,
 
     updateOptions(changes) {
-      if (get().run.status === 'building') return;
-      set(({ options }) => ({
-        options: { ...options, ...changes },
-        run: { status: 'idle' },
-        shareError: null,
-      }));
+      if (isRunActive(get().run)) return;
+      set(({ options }) => ({ options: { ...options, ...changes }, run: { status: 'idle' } }));
     },
 
     async startExport() {
-      if (get().run.status === 'building') return;
+      if (isRunActive(get().run)) return get().run;
+      abortController = new AbortController();
       const setProgress = (progress: ExportProgress): void => set({ run: { status: 'building', progress } });
       setProgress({ stage: 'preparing' });
-      const result = await runExport(
-        context,
-        buildExportRequest(projectId, get().options),
-        setProgress,
-      ).catch((error: unknown): ExportResult => ({
-        status: 'failed',
-        error: getUserMessage(error, 'The samples could not be read.'),
-      }));
-      set({ run: result });
-      if (result.status === 'done') await get().shareFile(result.file);
+      const request = buildExportRequest(projectId, get().options);
+      const run = await runExport(context, request, setProgress, abortController.signal).catch(
+        getRejectedRun,
+      );
+      set({ run });
+      return run;
     },
 
-    async shareFile(file) {
-      // Android rejects a second share while one is open.
-      if (get().isSharing) return;
-      set({ isSharing: true, shareError: null });
-      try {
-        await shareExportFile(context, file);
-      } catch (error) {
-        set({ shareError: getUserMessage(error, 'The share sheet did not open. Tap Share again.') });
-      } finally {
-        set({ isSharing: false });
-      }
+    cancelExport() {
+      if (get().run.status !== 'building') return;
+      abortController?.abort();
+      set({ run: { status: 'cancelling' } });
     },
   }));
 }

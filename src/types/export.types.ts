@@ -2,7 +2,7 @@ import type { Photo } from './photo.types';
 import type { Project } from './project.types';
 import type { Sample } from './sample.types';
 
-export const EXPORT_FORMATS = ['kmz', 'pdf', 'xlsx'] as const;
+export const EXPORT_FORMATS = ['kmz', 'pdf', 'xlsx', 'csv', 'geojson'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 export type ExportStatus = 'pending' | 'building' | 'done' | 'failed';
 
@@ -16,13 +16,24 @@ export interface ExportRequest extends DateRange {
   projectId: string;
   format: ExportFormat;
   includePhotos: boolean;
+  /** Embeds thumbnails in a KMZ instead of the originals. Defaults to false. */
+  hasSmallPhotos?: boolean;
 }
 
-export interface ExportJob extends ExportRequest {
+export interface ExportFileSummary {
+  sizeBytes: number;
+  sampleCount: number;
+  /** `Sample.sampleId` of each sample with a photo that was left out because its file is missing. */
+  sampleIdsWithMissingPhotos: string[];
+}
+
+export interface ExportJob extends Required<ExportRequest> {
   id: string;
   status: ExportStatus;
   /** Storage path of the finished file. */
   fileUri: string | null;
+  /** Null until `status` is "done". */
+  fileSummary: ExportFileSummary | null;
   error: string | null;
   createdAt: string;
 }
@@ -50,12 +61,25 @@ export interface ExportData {
   samples: ExportSample[];
 }
 
-/** What a request would export, known before any file is read. */
-export interface ExportPlan {
-  samples: ExportSample[];
+export interface ExportTotals {
+  sampleCount: number;
   photoCount: number;
-  /** Why the request is refused; null when it can run. */
-  refusal: 'invalidRange' | 'noSamples' | null;
+  /** The size of the original photos. */
+  photoBytes: number;
+}
+
+export interface CaptureDayTotals extends ExportTotals {
+  /** YYYY-MM-DD at the capture offset. */
+  capturedOn: string;
+}
+
+export type ExportRefusal = 'invalidRange' | 'noSamples' | 'kmzTooLarge' | 'tooManyPdfPhotos';
+
+/** What a request would export, known before any sample or file is read. */
+export interface ExportPlan extends ExportTotals {
+  estimatedBytes: number;
+  /** Null when the request can run. */
+  refusal: ExportRefusal | null;
   hasSizeWarning: boolean;
 }
 
@@ -73,14 +97,11 @@ export interface ExportTask extends ExportData {
   onProgress: ProgressListener;
 }
 
-export interface ExportFile {
+export interface ExportFile extends ExportFileSummary {
   format: ExportFormat;
   path: string;
   name: string;
-  sizeBytes: number;
-  sampleCount: number;
-  /** `Sample.sampleId` of each sample with a photo that was left out because its file is missing. */
-  sampleIdsWithMissingPhotos: string[];
 }
 
-export type ExportResult = { status: 'done'; file: ExportFile } | { status: 'failed'; error: string };
+export type ExportResult =
+  { status: 'done'; jobId: string; file: ExportFile } | { status: 'failed'; jobId: string; error: string };

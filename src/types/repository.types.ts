@@ -1,4 +1,4 @@
-import type { ExportJob } from './export.types';
+import type { CaptureDayTotals, ExportJob } from './export.types';
 import type { Photo } from './photo.types';
 import type { Project, ProjectSummary } from './project.types';
 import type { Sample, SampleLogEntry, SamplePoint } from './sample.types';
@@ -62,6 +62,8 @@ export interface SurveyRepository {
   listSamplePhotos(sampleUuid: string): Promise<Photo[]>;
   /** In `sortIndex` order within each sample. */
   listProjectPhotos(projectId: string): Promise<Photo[]>;
+  /** One row per local capture date that has samples, oldest first. */
+  listCaptureDayTotals(projectId: string): Promise<CaptureDayTotals[]>;
   /** Newest first. */
   listExportJobs(projectId: string): Promise<ExportJob[]>;
 }

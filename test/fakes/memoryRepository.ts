@@ -1,6 +1,8 @@
 import { buildSearchKey } from '@/services/storage/sampleKeys';
 import { TABLE_NAMES } from '@/services/storage/tables';
 import type { SurveyRepository } from '@/types/repository.types';
+import { groupByKey } from '@/utils/arrays';
+import { getLocalDate } from '@/utils/localTime';
 import { normalizeKey } from '@/utils/text';
 
 const FOREIGN_KEYS = [
@@ -104,6 +106,19 @@ export function createMemoryRepository(): SurveyRepository {
       ) ?? null,
     listSamplePhotos: async (sampleUuid) => listSamplePhotos(sampleUuid),
     listProjectPhotos: async (projectId) => listProjectPhotos(projectId),
+
+    async listCaptureDayTotals(projectId) {
+      const samplesByDate = groupByKey(listInProject('samples', projectId), (sample) =>
+        getLocalDate(sample.capturedAt, sample.capturedAtOffsetMinutes),
+      );
+      return sortBy(samplesByDate, ([capturedOn]) => capturedOn).map(([capturedOn, samples]) => {
+        const sampleUuids = new Set(samples.map(({ id }) => id));
+        const photos = listPhotos((photo) => sampleUuids.has(photo.sampleId));
+        const photoBytes = photos.reduce((sum, photo) => sum + photo.sizeBytes, 0);
+        return { capturedOn, sampleCount: samples.length, photoCount: photos.length, photoBytes };
+      });
+    },
+
     listExportJobs: async (projectId) =>
       sortBy(listInProject('exportJobs', projectId), (job) => job.createdAt).reverse(),
   };

@@ -5,72 +5,48 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { FileActions } from '@/components/common/FileActions';
-import { Icon } from '@/components/common/Icon';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Row';
-import { FORMAT_DEFINITIONS } from '@/services/export/exportFormats';
+import { FORMAT_DEFINITIONS, getPhotoVariant } from '@/services/export/exportFormats';
 import { PDF_WARNING_PHOTO_COUNT, REFUSAL_MESSAGES } from '@/services/export/exportPlan';
 import type { ExportStore } from '@/stores/exportStore';
 import { colors } from '@/theme/colors';
-import type { ExportFile, ExportPlan, ExportProgress } from '@/types/export.types';
+import type { ExportPlan, ExportProgress } from '@/types/export.types';
 import { formatByteSize, formatCount } from '@/utils/text';
 
-import { getMissingPhotosMessage, getProgressLabel } from './exportMessages';
+import { FinishedExport } from './FinishedExport';
+import { getProgressLabel } from './exportMessages';
 
 const SIZE_WARNING = `A PDF with more than ${PDF_WARNING_PHOTO_COUNT} photos is large and slow to make. Leave the photos out or choose fewer dates for a smaller file.`;
 
-function ProgressSummary({ progress, plan }: { progress: ExportProgress; plan: ExportPlan }): ReactElement {
-  const fraction =
-    'totalCount' in progress
-      ? progress.completedCount / progress.totalCount
-      : Number(progress.stage === 'finishing');
+function StatusLine({ label, plan }: { label: string; plan: ExportPlan }): ReactElement {
   return (
-    <>
-      <Row>
-        <AppText variant="control" style={styles.fill}>
-          {getProgressLabel(progress)}
-        </AppText>
-        <AppText variant="secondary" color={colors.textMuted}>
-          {formatCount(plan.samples.length, 'sample')}
-        </AppText>
-      </Row>
-      <ProgressBar label="Export progress" fraction={fraction} />
-    </>
+    <Row style={styles.statusLine}>
+      <AppText variant="control">{label}</AppText>
+      <AppText variant="secondary" color={colors.textMuted}>
+        {`About ${formatByteSize(plan.estimatedBytes)}`}
+      </AppText>
+    </Row>
   );
 }
 
-function FileSummary({ file }: { file: ExportFile }): ReactElement {
-  return (
-    <>
-      <Row role="status">
-        <Icon name="check-circle" size={30} color={colors.success} />
-        <View style={styles.fill}>
-          <AppText variant="control" numberOfLines={2}>
-            {file.name}
-          </AppText>
-          <AppText variant="secondary" color={colors.textMuted}>
-            {`Ready · ${formatCount(file.sampleCount, 'sample')} · ${formatByteSize(file.sizeBytes)}`}
-          </AppText>
-        </View>
-      </Row>
-      {file.sampleIdsWithMissingPhotos.length > 0 && (
-        <Banner message={getMissingPhotosMessage(file.sampleIdsWithMissingPhotos)} />
-      )}
-    </>
-  );
+function getProgressFraction(progress: ExportProgress): number {
+  if ('totalCount' in progress) return progress.completedCount / progress.totalCount;
+  return progress.stage === 'finishing' ? 1 : 0;
 }
 
-function PlanSummary({ plan, includePhotos }: { plan: ExportPlan; includePhotos: boolean }): ReactElement {
-  if (plan.refusal === 'noSamples') return <Banner message={REFUSAL_MESSAGES.noSamples} />;
-  const counts = [formatCount(plan.samples.length, 'sample')];
-  if (includePhotos) counts.push(formatCount(plan.photoCount, 'photo'));
+function PlanSummary({ plan, hasPhotos }: { plan: ExportPlan; hasPhotos: boolean }): ReactElement {
+  // The form shows an invalid range beside its date fields, where it can be scrolled out of view.
+  if (plan.refusal === 'invalidRange') return <AppText variant="control">Check the dates</AppText>;
+  if (plan.refusal !== null) return <Banner message={REFUSAL_MESSAGES[plan.refusal]} />;
+  const counts = [formatCount(plan.sampleCount, 'sample')];
+  if (hasPhotos) counts.push(formatCount(plan.photoCount, 'photo'));
   return (
     <>
       {plan.hasSizeWarning && <Banner message={SIZE_WARNING} />}
-      <AppText variant="control" aria-live="polite">
-        {counts.join(' · ')}
-      </AppText>
+      <View aria-live="polite">
+        <StatusLine label={counts.join(' · ')} plan={plan} />
+      </View>
     </>
   );
 }
@@ -78,53 +54,61 @@ function PlanSummary({ plan, includePhotos }: { plan: ExportPlan; includePhotos:
 interface ExportActionsProps {
   store: ExportStore;
   plan: ExportPlan;
+  isShareSheetOpen: boolean;
+  shareError: string | null;
   onExport: () => void;
 }
 
 /** The content of the action bar. It subscribes to the store itself, so that progress re-renders nothing else. */
-export function ExportActions({ store, plan, onExport }: ExportActionsProps): ReactElement {
-  const { options, run, shareError } = useStore(store);
-  const { label, getPhotoSourcePath } = FORMAT_DEFINITIONS[options.format];
+export function ExportActions({
+  store,
+  plan,
+  isShareSheetOpen,
+  shareError,
+  onExport,
+}: ExportActionsProps): ReactElement {
+  const { options, run, cancelExport } = useStore(store);
 
-  if (run.status === 'done') {
-    return (
-      <>
-        <FileSummary file={run.file} />
-        {shareError !== null && <Banner severity="error" message={shareError} />}
-        <FileActions
-          path={run.file.path}
-          mimeType={FORMAT_DEFINITIONS[run.file.format].mimeType}
-          shareLabel="Share again"
-        />
-      </>
-    );
+  switch (run.status) {
+    case 'idle':
+      return (
+        <>
+          <PlanSummary plan={plan} hasPhotos={getPhotoVariant(options) !== null} />
+          <Button
+            label={`Export ${FORMAT_DEFINITIONS[options.format].label}`}
+            icon="ios-share"
+            isDisabled={plan.refusal !== null}
+            onPress={onExport}
+          />
+        </>
+      );
+    case 'building':
+      return (
+        <>
+          <StatusLine label={getProgressLabel(run.progress)} plan={plan} />
+          <ProgressBar label="Export progress" fraction={getProgressFraction(run.progress)} />
+          <Button variant="secondary" label="Cancel" onPress={cancelExport} />
+        </>
+      );
+    case 'cancelling':
+      return <Button variant="secondary" label="Cancelling…" isBusy onPress={cancelExport} />;
+    case 'failed':
+      return (
+        <>
+          <Banner severity="error" message={`Export failed. ${run.error}`} />
+          <Button label="Retry" icon="refresh" onPress={onExport} />
+        </>
+      );
+    case 'done':
+      return (
+        <>
+          {shareError !== null && <Banner severity="error" message={shareError} />}
+          <FinishedExport file={run.file} shareLabel="Share again" isShareSheetOpen={isShareSheetOpen} />
+        </>
+      );
   }
-  if (run.status === 'failed') {
-    return (
-      <>
-        <Banner severity="error" message={`Export failed. ${run.error}`} />
-        <Button label="Retry" icon="refresh" onPress={onExport} />
-      </>
-    );
-  }
-  return (
-    <>
-      {run.status === 'building' ? (
-        <ProgressSummary progress={run.progress} plan={plan} />
-      ) : (
-        <PlanSummary plan={plan} includePhotos={options.includePhotos && getPhotoSourcePath !== null} />
-      )}
-      <Button
-        label={`Export ${label}`}
-        icon="ios-share"
-        isDisabled={plan.refusal !== null}
-        isBusy={run.status === 'building'}
-        onPress={onExport}
-      />
-    </>
-  );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  statusLine: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
 });

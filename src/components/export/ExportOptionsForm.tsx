@@ -31,12 +31,13 @@ export function ExportOptionsForm({
   isDisabled,
   onChange,
 }: ExportOptionsFormProps): ReactElement {
-  const { format, includePhotos, rangeMode, customRange } = options;
+  const { format, includePhotos, hasSmallPhotos, rangeMode, customRange } = options;
+  const { photoSupport } = FORMAT_DEFINITIONS[format];
   const isRangeInvalid = plan.refusal === 'invalidRange';
   return (
     <View aria-busy={isDisabled} style={[styles.form, isDisabled && styles.disabled]}>
       <FormatCards value={format} onChange={(value) => onChange({ format: value })} />
-      {FORMAT_DEFINITIONS[format].getPhotoSourcePath && (
+      {photoSupport !== 'none' && (
         <Card>
           <SwitchRow
             label="Include photos"
@@ -44,6 +45,14 @@ export function ExportOptionsForm({
             value={includePhotos}
             onChange={(value) => onChange({ includePhotos: value })}
           />
+          {includePhotos && photoSupport === 'originalOrThumbnail' && (
+            <SwitchRow
+              label="Small photos"
+              description="For a file that fits in an email"
+              value={hasSmallPhotos}
+              onChange={(value) => onChange({ hasSmallPhotos: value })}
+            />
+          )}
         </Card>
       )}
       <ChoiceChips

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { FORMAT_DEFINITIONS } from '@/services/export/exportFormats';
@@ -9,10 +10,14 @@ import { colors } from '@/theme/colors';
 import { RADIUS, spacing } from '@/theme/metrics';
 import { EXPORT_FORMATS, type ExportFormat } from '@/types/export.types';
 
-const FORMAT_CARDS: Record<ExportFormat, { icon: IconName; description: string }> = {
+const MAIN_FORMATS: readonly ExportFormat[] = ['kmz', 'pdf', 'xlsx'];
+
+export const FORMAT_CARDS: Record<ExportFormat, { icon: IconName; description: string }> = {
   kmz: { icon: 'public', description: 'Google Earth, QGIS and ArcGIS' },
   pdf: { icon: 'picture-as-pdf', description: 'Field report with photos' },
   xlsx: { icon: 'table-chart', description: 'Sample log for the lab or office' },
+  csv: { icon: 'description', description: 'Plain table for any database' },
+  geojson: { icon: 'data-object', description: 'Points for GIS and web maps' },
 };
 
 interface FormatCardsProps {
@@ -21,9 +26,11 @@ interface FormatCardsProps {
 }
 
 export function FormatCards({ value, onChange }: FormatCardsProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const formats = isExpanded || !MAIN_FORMATS.includes(value) ? EXPORT_FORMATS : MAIN_FORMATS;
   return (
     <View role="radiogroup" aria-label="Format" style={styles.group}>
-      {EXPORT_FORMATS.map((format) => {
+      {formats.map((format) => {
         const { label } = FORMAT_DEFINITIONS[format];
         const { icon, description } = FORMAT_CARDS[format];
         const isSelected = format === value;
@@ -51,6 +58,15 @@ export function FormatCards({ value, onChange }: FormatCardsProps): ReactElement
           </Touchable>
         );
       })}
+      {formats === MAIN_FORMATS && (
+        <Button
+          variant="text"
+          icon="expand-more"
+          label="More formats"
+          onPress={() => setIsExpanded(true)}
+          style={styles.moreFormats}
+        />
+      )}
     </View>
   );
 }
@@ -74,5 +90,6 @@ const styles = StyleSheet.create({
     borderColor: colors.controlSelected,
     backgroundColor: colors.controlSelectedSurface,
   },
+  moreFormats: { marginVertical: -spacing.sm },
   labels: { flex: 1 },
 });

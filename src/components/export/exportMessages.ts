@@ -15,5 +15,5 @@ export function getProgressLabel(progress: ExportProgress): string {
 }
 
 export function getMissingPhotosMessage(sampleIds: string[]): string {
-  return `Photos that are no longer on this phone were left out of ${formatShortList(sampleIds)}.`;
+  return `Photos are missing from ${formatShortList(sampleIds)}. They are no longer on this phone, so this file was made without them.`;
 }

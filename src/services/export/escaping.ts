@@ -6,7 +6,8 @@ const XML_REPLACEMENTS: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>
 // Google Earth substitutes "$[name]" and similar entities in a balloon's HTML.
 const HTML_REPLACEMENTS: Record<string, string> = { ...XML_REPLACEMENTS, $: '&#36;', '\n': '<br/>' };
 
-function normalizeText(text: string): string {
+/** Makes every line break "\n" and removes control characters. */
+export function normalizeText(text: string): string {
   return text.replace(LINE_BREAKS, '\n').replace(UNPRINTABLE_CHARACTERS, '');
 }
 

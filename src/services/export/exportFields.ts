@@ -112,6 +112,12 @@ export function formatDataValue(value: NonNullable<FieldValue>): string {
     : String(value);
 }
 
+/** The value for a typed data format: a number stays a number, and a time becomes ISO 8601 text. */
+export function getScalarValue<Row>(field: ExportField<Row>, row: Row): string | number | null {
+  const value = field.getValue(row);
+  return value === null || typeof value === 'number' ? value : formatDataValue(value);
+}
+
 /** A value for people to read, with its unit. Empty when the row has no value. */
 export function formatDisplayValue<Row>(field: ExportField<Row>, row: Row): string {
   if (field.getDisplayText) return field.getDisplayText(row);

@@ -1,8 +1,8 @@
 import type { ServiceContext } from '@/services/serviceContext';
-import { getThumbnailPath } from '@/services/storage/storagePaths';
-import type { ExportFormat, ExportTask } from '@/types/export.types';
-import type { Photo } from '@/types/photo.types';
+import type { ExportFormat, ExportRequest, ExportTask } from '@/types/export.types';
 
+import { writeCsv } from './csvWriter';
+import { writeGeoJson } from './geoJsonWriter';
 import { writeKmz } from './kmzWriter';
 import { writePdf } from './pdfWriter';
 import { writeXlsx } from './xlsxWriter';
@@ -10,8 +10,10 @@ import { writeXlsx } from './xlsxWriter';
 interface FormatDefinition {
   label: string;
   mimeType: string;
-  /** The stored file that the format embeds for a photo; null for a format that embeds none. */
-  getPhotoSourcePath: ((photo: Photo) => string) | null;
+  /** The stored files that the format can embed for a photo. */
+  photoSupport: 'originalOrThumbnail' | 'thumbnail' | 'none';
+  /** For the size estimate: the typical size of a file without photos. */
+  typicalSize: { baseBytes: number; bytesPerSample: number };
   writeFile(context: ServiceContext, task: ExportTask): Promise<void>;
 }
 
@@ -19,19 +21,47 @@ export const FORMAT_DEFINITIONS: Record<ExportFormat, FormatDefinition> = {
   kmz: {
     label: 'KMZ',
     mimeType: 'application/vnd.google-earth.kmz',
-    getPhotoSourcePath: (photo) => photo.fileUri,
+    photoSupport: 'originalOrThumbnail',
+    typicalSize: { baseBytes: 3_000, bytesPerSample: 2_500 },
     writeFile: writeKmz,
   },
   pdf: {
     label: 'PDF',
     mimeType: 'application/pdf',
-    getPhotoSourcePath: (photo) => getThumbnailPath(photo.fileUri),
+    photoSupport: 'thumbnail',
+    typicalSize: { baseBytes: 80_000, bytesPerSample: 6_000 },
     writeFile: writePdf,
   },
   xlsx: {
     label: 'Excel',
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    getPhotoSourcePath: null,
+    photoSupport: 'none',
+    typicalSize: { baseBytes: 9_000, bytesPerSample: 150 },
     writeFile: writeXlsx,
   },
+  csv: {
+    label: 'CSV',
+    mimeType: 'text/csv',
+    photoSupport: 'none',
+    typicalSize: { baseBytes: 200, bytesPerSample: 200 },
+    writeFile: writeCsv,
+  },
+  geojson: {
+    label: 'GeoJSON',
+    mimeType: 'application/geo+json',
+    photoSupport: 'none',
+    typicalSize: { baseBytes: 100, bytesPerSample: 480 },
+    writeFile: writeGeoJson,
+  },
 };
+
+/** The stored file that a request embeds for each photo; null when it embeds none. */
+export function getPhotoVariant({
+  format,
+  includePhotos,
+  hasSmallPhotos,
+}: Pick<ExportRequest, 'format' | 'includePhotos' | 'hasSmallPhotos'>): 'original' | 'thumbnail' | null {
+  const { photoSupport } = FORMAT_DEFINITIONS[format];
+  if (!includePhotos || photoSupport === 'none') return null;
+  return photoSupport === 'thumbnail' || hasSmallPhotos ? 'thumbnail' : 'original';
+}

@@ -1,81 +1,54 @@
-import { createEventLoopYielder } from '@/services/archive/eventLoop';
+import { JobCancelledError, runKeepingAwake, throwIfCancelled } from '@/services/jobs';
 import type { ServiceContext } from '@/services/serviceContext';
-import { detectFullStorage } from '@/services/storage/storageErrors';
-import { getProjectExportDirectory, getTemporaryPath } from '@/services/storage/storagePaths';
+import { detectFullStorage, requireFreeSpace } from '@/services/storage/storageErrors';
 import type {
-  EmbeddedPhoto,
-  ExportData,
   ExportFile,
   ExportJob,
   ExportRequest,
   ExportResult,
-  ExportSample,
   ProgressListener,
 } from '@/types/export.types';
 import { groupByKey } from '@/utils/arrays';
 import { UserFacingError, getErrorMessage, logError } from '@/utils/errors';
 
+import { findPhotoFiles } from './embeddedPhotos';
 import { FORMAT_DEFINITIONS } from './exportFormats';
-import { REFUSAL_MESSAGES, loadExportData, planExport } from './exportPlan';
+import {
+  deleteJobFiles,
+  deleteJobs,
+  deleteOldJobs,
+  getJobDirectory,
+  getJobTemporaryPath,
+  saveJob,
+} from './exportJobs';
+import { REFUSAL_MESSAGES, isDateInRange, loadExportData, planExport } from './exportPlan';
 import { buildExportFileName } from './fileNames';
-
-function saveJob(context: ServiceContext, job: ExportJob): Promise<void> {
-  return context.commitChanges({ save: { exportJobs: [job] } });
-}
-
-function getJobTemporaryPath(job: ExportJob): string {
-  return getTemporaryPath(`${job.id}.${job.format}`);
-}
-
-/** One directory per job, so that two files with the same name never replace each other. */
-function getJobDirectory(job: ExportJob): string {
-  return `${getProjectExportDirectory(job.projectId)}/${job.id}`;
-}
-
-/** Splits the photos that `job` would embed by whether their files exist. */
-async function findPhotoFiles(
-  context: ServiceContext,
-  job: ExportJob,
-  samples: ExportSample[],
-): Promise<{ existingPhotos: EmbeddedPhoto[]; sampleIdsWithMissingPhotos: string[] }> {
-  const { getPhotoSourcePath } = FORMAT_DEFINITIONS[job.format];
-  if (!job.includePhotos || !getPhotoSourcePath)
-    return { existingPhotos: [], sampleIdsWithMissingPhotos: [] };
-
-  const existingPhotos: EmbeddedPhoto[] = [];
-  const incompleteSampleIds = new Set<string>();
-  const yieldIfDue = createEventLoopYielder();
-  for (const sample of samples) {
-    for (const photo of sample.photos) {
-      const sourcePath = getPhotoSourcePath(photo);
-      const sourceSizeBytes = await context.fileStorage.getFileSize(sourcePath);
-      if (sourceSizeBytes) existingPhotos.push({ ...photo, sourcePath, sourceSizeBytes });
-      else incompleteSampleIds.add(sample.sampleId);
-      await yieldIfDue();
-    }
-  }
-  return { existingPhotos, sampleIdsWithMissingPhotos: [...incompleteSampleIds] };
-}
 
 async function buildFile(
   context: ServiceContext,
   job: ExportJob,
-  data: ExportData,
   onProgress: ProgressListener,
+  signal: AbortSignal,
 ): Promise<ExportFile> {
-  const { existingPhotos, sampleIdsWithMissingPhotos } = await findPhotoFiles(context, job, data.samples);
-  const embeddedPhotos = groupByKey(existingPhotos, (photo) => photo.sampleId);
+  const { project, samples: allSamples } = await loadExportData(context, job.projectId);
+  const samples = allSamples.filter((sample) => isDateInRange(sample.capturedOn, job));
+  const { existingPhotos, sampleIdsWithMissingPhotos } = await findPhotoFiles(context, job, samples, signal);
   const outputPath = getJobTemporaryPath(job);
   await FORMAT_DEFINITIONS[job.format].writeFile(context, {
-    ...data,
-    embeddedPhotos,
+    project,
+    samples,
+    embeddedPhotos: groupByKey(existingPhotos, (photo) => photo.sampleId),
     outputPath,
-    onProgress,
+    onProgress(progress) {
+      throwIfCancelled(signal);
+      onProgress(progress);
+    },
   });
+  throwIfCancelled(signal);
 
   const sizeBytes = await context.fileStorage.getFileSize(outputPath);
   if (!sizeBytes) throw new Error(`The ${job.format} writer produced no output at ${outputPath}`);
-  const name = buildExportFileName(data.project.name, job.format, new Date(job.createdAt));
+  const name = buildExportFileName(project.name, job.format, new Date(job.createdAt));
   const path = `${getJobDirectory(job)}/${name}`;
   await context.fileStorage.moveFile(outputPath, path);
   return {
@@ -83,55 +56,69 @@ async function buildFile(
     path,
     name,
     sizeBytes,
-    sampleCount: data.samples.length,
+    sampleCount: samples.length,
     sampleIdsWithMissingPhotos,
   };
 }
 
+/** Stores the job's final state, then deletes older jobs. A failure to delete them does not fail the job. */
+async function finishJob(context: ServiceContext, job: ExportJob): Promise<void> {
+  await saveJob(context, job);
+  await deleteOldJobs(context, job).catch((error: unknown) => logError('Deleting old export jobs', error));
+}
+
 /** Removes the job's files first, which frees the space that its row needs. Never hides `errorText` by throwing. */
 async function recordFailure(context: ServiceContext, job: ExportJob, errorText: string): Promise<void> {
-  await Promise.all([
-    context.fileStorage.deleteFile(getJobTemporaryPath(job)),
-    context.fileStorage.deleteDirectory(getJobDirectory(job)),
-  ]).catch((error: unknown) => logError(`Deleting the files of export job ${job.id}`, error));
-  await saveJob(context, { ...job, status: 'failed', error: errorText }).catch((error: unknown) =>
+  await deleteJobFiles(context, job).catch((error: unknown) =>
+    logError(`Deleting the files of export job ${job.id}`, error),
+  );
+  await finishJob(context, { ...job, status: 'failed', error: errorText }).catch((error: unknown) =>
     logError(`Marking export job ${job.id} failed`, error),
   );
 }
 
 /**
  * Builds the file and records the job's status. A failure of the job resolves with its error text. A refused
- * request rejects with a UserFacingError and stores no job.
+ * request rejects with a UserFacingError, and an aborted `signal` with a JobCancelledError; neither leaves a job.
  */
 export async function runExport(
   context: ServiceContext,
   request: ExportRequest,
   onProgress: ProgressListener,
+  signal: AbortSignal = new AbortController().signal,
 ): Promise<ExportResult> {
-  const data = await loadExportData(context, request.projectId);
-  const { samples, refusal } = planExport(data, request);
-  if (refusal) throw new UserFacingError(REFUSAL_MESSAGES[refusal]);
+  const plan = planExport(await context.repository.listCaptureDayTotals(request.projectId), request);
+  if (plan.refusal) throw new UserFacingError(REFUSAL_MESSAGES[plan.refusal]);
 
   const job: ExportJob = {
     ...request,
+    hasSmallPhotos: request.hasSmallPhotos ?? false,
     id: context.device.generateUuid(),
     status: 'pending',
     fileUri: null,
+    fileSummary: null,
     error: null,
     createdAt: new Date().toISOString(),
   };
   try {
     await saveJob(context, job);
+    await requireFreeSpace(context.fileStorage, plan.estimatedBytes);
     await saveJob(context, { ...job, status: 'building' });
-    const file = await detectFullStorage(context.fileStorage, () =>
-      buildFile(context, job, { ...data, samples }, onProgress),
+    const file = await runKeepingAwake(context, () =>
+      detectFullStorage(context.fileStorage, () => buildFile(context, job, onProgress, signal)),
     );
-    await saveJob(context, { ...job, status: 'done', fileUri: file.path });
-    return { status: 'done', file };
+    const { path, sizeBytes, sampleCount, sampleIdsWithMissingPhotos } = file;
+    const fileSummary = { sizeBytes, sampleCount, sampleIdsWithMissingPhotos };
+    await finishJob(context, { ...job, status: 'done', fileUri: path, fileSummary });
+    return { status: 'done', jobId: job.id, file };
   } catch (error) {
+    if (error instanceof JobCancelledError) {
+      await deleteJobs(context, [job]);
+      throw error;
+    }
     const errorText = getErrorMessage(error);
     await recordFailure(context, job, errorText);
-    return { status: 'failed', error: errorText };
+    return { status: 'failed', jobId: job.id, error: errorText };
   }
 }
 

@@ -65,10 +65,12 @@ const SCHEMA_VERSION_1 = `
     projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
     format TEXT NOT NULL,
     includePhotos INTEGER NOT NULL,
+    hasSmallPhotos INTEGER NOT NULL,
     "from" TEXT,
     "to" TEXT,
     status TEXT NOT NULL,
     fileUri TEXT,
+    fileSummary TEXT NOT NULL,
     error TEXT,
     createdAt TEXT NOT NULL
   );

@@ -26,6 +26,14 @@ const SAMPLE_PHOTO_COLUMNS = `,
   (SELECT count(*) FROM photos WHERE photos.sampleId = samples.id) AS photoCount,
   (SELECT fileUri FROM photos WHERE photos.sampleId = samples.id ORDER BY sortIndex LIMIT 1) AS coverFileUri`;
 
+const CAPTURE_DAY_TOTALS_QUERY = `
+  SELECT date(capturedAt, capturedAtOffsetMinutes || ' minutes') AS capturedOn,
+    count(DISTINCT samples.rowid) AS sampleCount,
+    count(photos.sampleId) AS photoCount,
+    coalesce(sum(photos.sizeBytes), 0) AS photoBytes
+  FROM samples LEFT JOIN photos ON photos.sampleId = samples.id
+  WHERE projectId = ? GROUP BY capturedOn ORDER BY capturedOn`;
+
 function buildSampleCondition(filter: SampleFilter): { condition: string; parameters: SqlValue[] } {
   const terms: [string, ...SqlValue[]][] = [['projectId = ?', filter.projectId]];
   // instr has no wildcards, so "%" and "_" match literally.
@@ -150,6 +158,8 @@ export function createSqlRepository(
         'JOIN samples ON samples.id = photos.sampleId WHERE projectId = ? ORDER BY sortIndex',
         [projectId],
       ),
+
+    listCaptureDayTotals: (projectId) => queryRows(CAPTURE_DAY_TOTALS_QUERY, [projectId]),
 
     listExportJobs: (projectId) =>
       selectRecords('exportJobs', 'WHERE projectId = ? ORDER BY createdAt DESC', [projectId]),

@@ -59,6 +59,18 @@ export const REVIEW_TOURS = [
       await app.tap('Retry');
       await app.getControl('Share again').waitFor();
       await visit('export-done');
+      await app.tap('More formats');
+      await app.choose('GeoJSON');
+      await visit('export-more-formats');
+      await setScenario(app.page, 'storage', 'full');
+      await app.tap('Export GeoJSON');
+      await app.getControl('Retry').waitFor();
+      await setScenario(app.page, 'storage', null);
+      await app.choose('Excel');
+      await app.getControl(/\.kmz/).scrollIntoViewIfNeeded();
+      await visit('export-recent');
+      await app.tap(/\.kmz/);
+      await visit('export-recent-file');
     },
   },
 ];

@@ -1,4 +1,4 @@
-import { loadExportData, planExport } from '@/services/export/exportPlan';
+import { planExport } from '@/services/export/exportPlan';
 
 import { buildPhoto } from '../../support/builders';
 import { createTestContext } from '../../support/testContext';
@@ -10,8 +10,8 @@ beforeEach(async () => {
 });
 
 async function getPlan(overrides) {
-  const data = await loadExportData(fixture.context, fixture.project.id);
-  return planExport(data, buildRequest(fixture.project, overrides));
+  const days = await fixture.context.repository.listCaptureDayTotals(fixture.project.id);
+  return planExport(days, buildRequest(fixture.project, overrides));
 }
 
 test.each([
@@ -23,7 +23,7 @@ test.each([
 ])('filters on local capture time: %s', async (_description, capturedAt, offsetMinutes, expectedCount) => {
   await fixture.insertSample({ capturedAt, capturedAtOffsetMinutes: offsetMinutes });
 
-  expect((await getPlan({ from: '2026-03-02', to: '2026-03-02' })).samples).toHaveLength(expectedCount);
+  expect((await getPlan({ from: '2026-03-02', to: '2026-03-02' })).sampleCount).toBe(expectedCount);
 });
 
 test('counts only the photos of samples in the range', async () => {
@@ -46,4 +46,25 @@ test.each([
   await fixture.context.commitChanges({ save: { photos } });
 
   expect((await getPlan(overrides)).hasSizeWarning).toBe(expectedWarning);
+});
+
+function planPhotos(photoCount, overrides) {
+  const day = { capturedOn: '2026-03-01', sampleCount: 1, photoCount, photoBytes: photoCount * 700_000 };
+  return planExport([day], buildRequest(fixture.project, overrides));
+}
+
+test.each([
+  [{ format: 'pdf' }, 2_000, null],
+  [{ format: 'pdf' }, 2_001, 'tooManyPdfPhotos'],
+  [{ format: 'pdf', includePhotos: false }, 2_001, null],
+  [{ format: 'kmz' }, 2_857, null],
+  [{ format: 'kmz' }, 2_858, 'kmzTooLarge'],
+  [{ format: 'kmz', hasSmallPhotos: true }, 2_858, null],
+  [{ format: 'xlsx' }, 2_858, null],
+])('for %j with %d photos of 700 kB, sets the refusal to %s', (overrides, photoCount, expectedRefusal) => {
+  expect(planPhotos(photoCount, overrides).refusal).toBe(expectedRefusal);
+});
+
+test("adds the originals' sizes to a KMZ's estimate", () => {
+  expect(planPhotos(10).estimatedBytes - planPhotos(0).estimatedBytes).toBe(7_000_000);
 });

@@ -43,6 +43,16 @@ describe.each([
     expect(await repository.listProjectPhotos(project.id)).toEqual([photos[1], photos[0]]);
   });
 
+  test('totals samples and photos by local capture date', async () => {
+    const westernSample = { ...newer, capturedAt: '2026-03-01T02:00:00.000Z', capturedAtOffsetMinutes: -210 };
+    await repository.applyChanges({ save: { samples: [westernSample] } });
+
+    expect(await repository.listCaptureDayTotals(project.id)).toEqual([
+      { capturedOn: '2026-02-28', sampleCount: 1, photoCount: 0, photoBytes: 0 },
+      { capturedOn: '2026-03-01', sampleCount: 1, photoCount: 2, photoBytes: 1_400_000 },
+    ]);
+  });
+
   test('returns null for an unknown id', async () => {
     expect(await repository.getRecord('samples', 'unknown')).toBeNull();
   });
