@@ -6,7 +6,7 @@ export const SCENARIO_VALUES = {
   tiles: ['unreadable'],
   storage: ['full'],
   database: ['unavailable', 'full'],
-  seed: ['demo', 'large'],
+  seed: ['demo', 'small', 'large'],
   frame: ['off'],
   data: ['erase'],
 } as const;

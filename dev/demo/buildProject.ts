@@ -48,8 +48,8 @@ export function buildSamples(template: ProjectTemplate, now: Date): DemoSample[]
     const capturedAt = captureDate.toISOString();
     const sample: Sample = {
       ...fields,
-      // Ascending UUIDs append to the primary key index, which makes a large insert faster.
-      id: String(index + 1).padStart(8, '0') + template.id.slice(8),
+      // Reversed digits order the ids independently of position, as random UUIDs are.
+      id: [...String(index + 1).padStart(8, '0')].reverse().join('') + template.id.slice(8),
       projectId: template.id,
       sampleId: template.idPrefix + String(index + 1).padStart(3, '0'),
       lat: template.origin.lat + (northM + random() * POSITION_JITTER_M) / METRES_PER_DEGREE,

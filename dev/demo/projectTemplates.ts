@@ -31,6 +31,23 @@ function getGridOffsetM(index: number, columnCount: number, spacingM: number): [
   return [columnIndex * spacingM, -rowIndex * spacingM];
 }
 
+const REGIONAL_SURVEY: ProjectTemplate = {
+  id: '00000000-0000-4000-8000-000000000004',
+  name: 'Goldfields regional survey',
+  site: 'Regional geochemistry',
+  idPrefix: 'RG-',
+  sampleCount: 10_000,
+  sampleTemplates: SOIL_GRID_TEMPLATES,
+  // Enough to exceed the 300 photos of the PDF size warning.
+  photographedSampleCount: 180,
+  lastDayAgeDays: 0,
+  lastDaySampleCount: 20,
+  samplesPerDay: 40,
+  origin: { lat: -30.704, lon: 121.413 },
+  altitudeM: 372,
+  getOffsetM: (index) => getGridOffsetM(index, 100, 100),
+};
+
 export const PROJECT_TEMPLATES: Record<ScenarioValue<'seed'>, ProjectTemplate[]> = {
   demo: [
     {
@@ -83,22 +100,7 @@ export const PROJECT_TEMPLATES: Record<ScenarioValue<'seed'>, ProjectTemplate[]>
           : [90 + random() * 35, (index < 60 ? -35 : -110) + random() * 35],
     },
   ],
-  large: [
-    {
-      id: '00000000-0000-4000-8000-000000000004',
-      name: 'Goldfields regional survey',
-      site: 'Regional geochemistry',
-      idPrefix: 'RG-',
-      sampleCount: 10_000,
-      sampleTemplates: SOIL_GRID_TEMPLATES,
-      // Enough to exceed the 300 photos of the PDF size warning.
-      photographedSampleCount: 180,
-      lastDayAgeDays: 0,
-      lastDaySampleCount: 20,
-      samplesPerDay: 40,
-      origin: { lat: -30.704, lon: 121.413 },
-      altitudeM: 372,
-      getOffsetM: (index) => getGridOffsetM(index, 100, 100),
-    },
-  ],
+  // The same survey at two sizes, for comparing screen timings.
+  small: [{ ...REGIONAL_SURVEY, id: '00000000-0000-4000-8000-000000000005', sampleCount: 100 }],
+  large: [REGIONAL_SURVEY],
 };

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { PinLabelView } from '@/components/map/PinLabelView';
-import { createPinGrouper } from '@/services/map/clustering';
+import { groupPins } from '@/services/map/clustering';
 import { buildPinOverlay, buildSelectionOverlay } from '@/services/map/overlays';
 import { buildPinLabels } from '@/services/map/pinLabels';
 import { resolveTap } from '@/services/map/pinSelection';
@@ -41,8 +41,7 @@ export function useMapPins({ store, points, viewport, moveCamera }: MapPinsOptio
   const selectedId = useStore(store, (state) => state.selectedId);
   const areNamesVisible = useStore(store, (state) => state.areLabelsVisible);
 
-  const groupPins = useMemo(() => createPinGrouper(points), [points]);
-  const groups = useMemo(() => groupPins(viewport), [groupPins, viewport]);
+  const groups = useMemo(() => groupPins(points, viewport), [points, viewport]);
   const pinOverlay = useMemo(() => buildPinOverlay(groups), [groups]);
   const selectedPoint = useMemo(() => points.find((point) => point.id === selectedId), [points, selectedId]);
   const overlays = useMemo(

@@ -5,7 +5,8 @@ import { RADIANS_PER_DEGREE, wrapLongitude } from '@/utils/geometry';
 export const MAX_ZOOM = 20;
 /** About 300 m across a phone. */
 export const SITE_ZOOM = 16.5;
-export const MAX_MERCATOR_LAT = 85.051129;
+const MAX_MERCATOR_LAT = 85.051129;
+const MAP_EDGE_LAT = 85.05;
 
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 const EQUATOR_LENGTH_M = 40_075_016.686;
@@ -57,6 +58,12 @@ export function getViewBounds({ center, zoom, width, height }: MapViewport, marg
     north: fromMercatorY(Math.max(0, centerY - height * scale)),
     south: fromMercatorY(Math.min(1, centerY + height * scale)),
   };
+}
+
+/** Latitudes beyond the Mercator limit count as on the map's edge, where they are drawn. */
+export function isWithinBounds({ lat, lon }: Coordinates, { west, south, east, north }: Bounds): boolean {
+  const isInLatRange = (lat >= south || south < -MAP_EDGE_LAT) && (lat <= north || north > MAP_EDGE_LAT);
+  return isInLatRange && (lon - west + 720) % 360 <= east - west;
 }
 
 export function getMetresPerPoint({ center, zoom }: MapCamera): number {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createPinGrouper } from '@/services/map/clustering';
+import { groupPins } from '@/services/map/clustering';
 import { MAX_PIN_LABEL_COUNT, buildPinLabels } from '@/services/map/pinLabels';
 import { resolveTap } from '@/services/map/pinSelection';
 import { projectToScreen } from '@/services/map/projection';
@@ -20,7 +20,7 @@ function buildPoint(index, eastM, northM, sampleId = `SS-${index}`) {
 
 function tapAt(points, zoom, coordinates) {
   const viewport = buildViewport(zoom);
-  return resolveTap(createPinGrouper(points)(viewport), viewport, coordinates);
+  return resolveTap(groupPins(points, viewport), viewport, coordinates);
 }
 
 describe('a tap', () => {
@@ -37,7 +37,7 @@ describe('a tap', () => {
   test('on a cluster zooms in until its pins separate', () => {
     const { camera } = tapAt(points, 10, CENTER);
 
-    expect(createPinGrouper(points)({ ...buildViewport(10), ...camera })).toHaveLength(2);
+    expect(groupPins(points, { ...buildViewport(10), ...camera })).toHaveLength(2);
   });
 
   test('lists the samples at one point', () => {
@@ -54,16 +54,15 @@ describe('with 10,000 samples', () => {
   const points = Array.from({ length: 10_000 }, (_, index) =>
     buildPoint(index, ((index % 100) - 50) * 25, (Math.floor(index / 100) - 50) * 25),
   );
-  const groupPins = createPinGrouper(points);
 
   test('the clusters hold every sample once', () => {
-    expect(groupPins(buildViewport(12)).flatMap((group) => group.members)).toHaveLength(10_000);
+    expect(groupPins(points, buildViewport(12)).flatMap((group) => group.members)).toHaveLength(10_000);
   });
 
   test.each([8, 13, 14.7, 15.5, 16.5, 18])('the label count stays bounded at zoom %d', (zoom) => {
     const viewport = buildViewport(zoom);
 
-    expect(buildPinLabels(groupPins(viewport), viewport, LABEL_OPTIONS).length).toBeLessThanOrEqual(
+    expect(buildPinLabels(groupPins(points, viewport), viewport, LABEL_OPTIONS).length).toBeLessThanOrEqual(
       MAX_PIN_LABEL_COUNT,
     );
   });
@@ -76,7 +75,10 @@ test('sample labels never overlap, in any script', () => {
 
   fc.assert(
     fc.property(fc.array(fc.tuple(offsetsM, offsetsM, sampleIds), { maxLength: 40, size: 'max' }), (rows) => {
-      const groups = createPinGrouper(rows.map((row, index) => buildPoint(index, ...row)))(viewport);
+      const groups = groupPins(
+        rows.map((row, index) => buildPoint(index, ...row)),
+        viewport,
+      );
       const boxes = buildPinLabels(groups, viewport, LABEL_OPTIONS)
         .filter(({ kind }) => kind === 'name')
         .map(({ coordinates, offset, width, height }) => {
@@ -94,4 +96,10 @@ test('sample labels never overlap, in any script', () => {
     }),
     PROPERTY_SETTINGS,
   );
+});
+
+test('pins on both sides of the antimeridian are in one view', () => {
+  const points = [179.9995, -179.9995].map((lon, index) => ({ id: String(index), lat: -16.8, lon }));
+
+  expect(groupPins(points, { ...buildViewport(17), center: { lat: -16.8, lon: -180 } })).toHaveLength(2);
 });
