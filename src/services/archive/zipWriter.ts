@@ -4,7 +4,7 @@ import type { ServiceContext } from '@/services/serviceContext';
 import { UserFacingError } from '@/utils/errors';
 
 import { concatBytes } from './bytes';
-import { createEventLoopYielder } from './eventLoop';
+import { createEventLoopYielder, yieldToEventLoop, type EventLoopYielder } from './eventLoop';
 import { writeToFile } from './fileOutput';
 
 // jszip writes no ZIP64 records, and produces a corrupt archive past these limits without an error.
@@ -41,11 +41,16 @@ type EntryEncoder = (content: Uint8Array) => Promise<Uint8Array>;
  * "data" events, and the central directory in the same run as the last entry. That order is undocumented; the
  * version is pinned and the tests check it.
  */
-function createEntryEncoder(zip: JSZip, names: readonly string[]): EntryEncoder {
+async function createEntryEncoder(
+  zip: JSZip,
+  names: readonly string[],
+  yieldIfDue: EventLoopYielder,
+): Promise<EntryEncoder> {
   const contentResolvers: ((content: Uint8Array) => void)[] = [];
   for (const name of names) {
     const content = new Promise<Uint8Array>((resolve) => contentResolvers.push(resolve));
     zip.file(name, content, { createFolders: false });
+    await yieldIfDue();
   }
   const storedNames = Object.keys(zip.files);
   const misplacedName = names.find((name, index) => name !== storedNames[index]);
@@ -53,25 +58,31 @@ function createEntryEncoder(zip: JSZip, names: readonly string[]): EntryEncoder 
     throw new Error(`Entry name "${misplacedName}" is out of order; names must be unique and not integers`);
   }
 
+  // generateInternalStream builds every entry's pipeline in one call, so it gets a time slice of its own.
+  await yieldToEventLoop();
   const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE', streamFiles: false });
+  await yieldIfDue();
   // A settled promise retains its content, so neither `zip` nor `contentResolvers` may keep one.
   for (const name of names) zip.remove(name);
 
   const chunks: Uint8Array[] = [];
-  let pendingOutput: { resolve: () => void; reject: (error: Error) => void } | undefined;
+  let streamError: Error | undefined;
   stream
-    .on('data', (chunk) => {
-      chunks.push(chunk);
-      pendingOutput?.resolve();
+    .on('data', (chunk) => chunks.push(chunk))
+    .on('error', (error) => {
+      streamError = error;
     })
-    .on('error', (error) => pendingOutput?.reject(error))
     .resume();
 
   return async (content) => {
-    await new Promise<void>((resolve, reject) => {
-      pendingOutput = { resolve, reject };
-      contentResolvers.shift()?.(content);
-    });
+    contentResolvers.shift()?.(content);
+    // jszip checksums 16 KiB per setImmediate callback and emits nothing until the entry is complete. Polling
+    // on the same queue runs between those callbacks, so a large entry can be paused for the screen to render.
+    while (chunks.length === 0) {
+      if (streamError) throw streamError;
+      await yieldIfDue(stream);
+      await new Promise<void>((resolve) => setImmediate(resolve));
+    }
     return concatBytes(chunks.splice(0));
   };
 }
@@ -85,11 +96,9 @@ export async function writeZipArchive(
 ): Promise<void> {
   checkArchiveLimits(entries);
   const { default: Zip } = await import('jszip');
-  const encodeEntry = createEntryEncoder(
-    new Zip(),
-    entries.map((entry) => entry.name),
-  );
   const yieldIfDue = createEventLoopYielder();
+  const names = entries.map((entry) => entry.name);
+  const encodeEntry = await createEntryEncoder(new Zip(), names, yieldIfDue);
 
   await writeToFile(context.fileStorage, outputPath, async (writer) => {
     for (const [entryIndex, entry] of entries.entries()) {

@@ -2,11 +2,10 @@ import { concatBytes, encodeUtf8 } from '@/services/archive/bytes';
 import type { ExportPhoto, ExportSample, ExportTask } from '@/types/export.types';
 
 import { escapeHtml, escapeXml } from './escaping';
-import { SAMPLE_FIELDS, formatDataValue, roundDegrees, roundMetres } from './exportFields';
+import { SAMPLE_FIELDS, formatDataValue, roundDegrees, roundMetres, type FieldValue } from './exportFields';
 import { renderFieldRows } from './fieldRowsHtml';
+import { BALLOON_WIDTH_PX, renderKmlStyles } from './kmlStyles';
 import { mapSampleBatches } from './sampleBatches';
-
-const BALLOON_PHOTO_WIDTH_PX = 360;
 
 export function getPhotoEntryName(photo: ExportPhoto): string {
   return `files/${photo.fileName}`;
@@ -17,7 +16,7 @@ function renderHeader(projectName: string): string {
   return `<?xml version="1.0" encoding="UTF-8"?>
 <kml xmlns="http://www.opengis.net/kml/2.2">
 <Document>${name}
-<Style id="sample"><BalloonStyle><text>$[description]</text></BalloonStyle></Style>
+${renderKmlStyles()}
 <Folder>${name}
 `;
 }
@@ -25,26 +24,35 @@ function renderHeader(projectName: string): string {
 function renderBalloon(sample: ExportSample, photos: readonly ExportPhoto[]): string {
   const images = photos.map((photo) => {
     const caption = photo.caption ? `<br/>${escapeHtml(photo.caption)}` : '';
-    return `<p><img src="${getPhotoEntryName(photo)}" width="${BALLOON_PHOTO_WIDTH_PX}"/>${caption}</p>`;
+    return `<p><img src="${getPhotoEntryName(photo)}" width="${BALLOON_WIDTH_PX}"/>${caption}</p>`;
   });
-  return `<table cellpadding="3">${renderFieldRows(SAMPLE_FIELDS, sample)}</table>${images.join('')}`;
+  const rows = renderFieldRows(SAMPLE_FIELDS, sample);
+  return `<table width="${BALLOON_WIDTH_PX}" cellpadding="4">${rows}</table>${images.join('')}`;
 }
 
 /** Untyped Data elements: GDAL 3.6, which QGIS reads through, shows no SchemaData column from inside a KMZ. */
-function renderAttributes(sample: ExportSample): string {
-  return SAMPLE_FIELDS.map((field) => {
-    const value = field.getValue(sample);
-    if (value === null) return '';
-    return `<Data name="${field.columnName}"><value>${escapeXml(formatDataValue(value))}</value></Data>`;
-  }).join('');
+function renderAttribute(name: string, value: FieldValue): string {
+  if (value === null) return '';
+  return `<Data name="${name}"><value>${escapeXml(formatDataValue(value))}</value></Data>`;
+}
+
+function renderAttributes(sample: ExportSample, photos: readonly ExportPhoto[]): string {
+  const attributes = SAMPLE_FIELDS.map((field) => renderAttribute(field.columnName, field.getValue(sample)));
+  const photoFiles = photos.map(getPhotoEntryName).join(';');
+  return attributes.join('') + renderAttribute('PhotoFiles', photoFiles || null);
 }
 
 function renderPlacemark(sample: ExportSample, photos: readonly ExportPhoto[]): string {
   const coordinates = [roundDegrees(sample.lon), roundDegrees(sample.lat), roundMetres(sample.altitude)];
+  const captureTime = formatDataValue({
+    isoTime: sample.capturedAt,
+    offsetMinutes: sample.capturedAtOffsetMinutes,
+  });
   return `<Placemark><name>${escapeXml(sample.sampleId)}</name>
 <description><![CDATA[${renderBalloon(sample, photos)}]]></description>
-<styleUrl>#sample</styleUrl>
-<ExtendedData>${renderAttributes(sample)}</ExtendedData>
+<TimeStamp><when>${captureTime}</when></TimeStamp>
+<styleUrl>#${sample.type}</styleUrl>
+<ExtendedData>${renderAttributes(sample, photos)}</ExtendedData>
 <Point><coordinates>${coordinates.filter((value) => value !== null).join(',')}</coordinates></Point>
 </Placemark>
 `;

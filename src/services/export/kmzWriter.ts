@@ -10,8 +10,8 @@ export async function writeKmz(context: ServiceContext, task: ExportTask): Promi
   const kmlEntry: ZipEntry = { name: 'doc.kml', maxSizeBytes: kml.length, readBytes: async () => kml };
   const photoEntries = [...task.embeddedPhotos.values()].flat().map((photo): ZipEntry => ({
     name: getPhotoEntryName(photo),
-    maxSizeBytes: photo.sizeBytes + MAX_EXIF_SEGMENT_BYTES,
-    readBytes: async () => insertExifTags(await context.fileStorage.readFile(photo.fileUri), photo),
+    maxSizeBytes: photo.sourceSizeBytes + MAX_EXIF_SEGMENT_BYTES,
+    readBytes: async () => insertExifTags(await context.fileStorage.readFile(photo.sourcePath), photo),
   }));
 
   // Google Earth opens the first KML entry. With doc.kml at index 0, an entry's index is also its photo number.

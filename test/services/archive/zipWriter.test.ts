@@ -107,6 +107,37 @@ test('waits for a timer between slow entries', async () => {
   expect(events).toEqual(['read', 'timer', 'read', 'timer']);
 });
 
+describe('a large entry, when setImmediate is a microtask as on React Native', () => {
+  const content = Uint8Array.from({ length: 1_000_000 }, (_, index) => index % 251);
+
+  beforeEach(() => {
+    let nowMs = 0;
+    jest.spyOn(Date, 'now').mockImplementation(() => nowMs);
+    jest.spyOn(global, 'setImmediate').mockImplementation((callback) => {
+      nowMs += 1;
+      queueMicrotask(callback);
+    });
+  });
+
+  test('lets a timer fire before it is written', async () => {
+    const events = [];
+    const readBytes = async () => {
+      setTimeout(() => events.push('timer'), 0);
+      return content;
+    };
+
+    await writeArchive(buildEntries(1, { readBytes }), () => events.push('written'));
+
+    expect(events).toEqual(['timer', 'written']);
+  });
+
+  test('is unchanged by the pauses', async () => {
+    const files = unzipSync(await writeArchive([buildEntry('a.bin', content), buildEntry('b.bin', content)]));
+
+    expect(Object.values(files).map((bytes) => Buffer.from(bytes).equals(content))).toEqual([true, true]);
+  });
+});
+
 test('closes the file and rejects when an entry cannot be read', async () => {
   const { context } = await createTestContext();
   const writer = { write: jest.fn(), close: jest.fn() };

@@ -116,3 +116,47 @@ test('adds only one bounded segment to the stored JPEG', async () => {
   expect(jpeg.subarray(2 + segmentBytes)).toEqual(Buffer.from(TINY_JPEG.subarray(2)));
   expect(segmentBytes).toBeLessThanOrEqual(MAX_EXIF_SEGMENT_BYTES);
 });
+
+test('colours a pin by its sample type, in KML byte order', async () => {
+  await fixture.insertSample({ type: 'water' });
+
+  const { kml } = await exportKmz(fixture);
+
+  const styleUrl = findElements(kml, 'styleUrl')[0].textContent;
+  const style = findElements(kml, 'Style').find((element) => `#${element.getAttribute('id')}` === styleUrl);
+  expect(findElements(style, 'color')[0].textContent).toBe('ffb86f0b');
+});
+
+test('contains no URL other than the KML namespace', async () => {
+  await fixture.insertPhoto(await fixture.insertSample());
+
+  const kmlText = Buffer.from((await exportKmz(fixture)).entries['doc.kml']).toString();
+
+  expect(kmlText.match(/\w+:\/\/[^"<\s]+/g)).toEqual(['http://www.opengis.net/kml/2.2']);
+});
+
+test('gives a placemark its capture time as a timestamp', async () => {
+  await fixture.insertSample({ capturedAt: '2026-03-01T22:30:00.000Z', capturedAtOffsetMinutes: 600 });
+
+  const [timestamp] = findElements((await exportKmz(fixture)).kml, 'TimeStamp');
+
+  expect(timestamp.textContent).toBe('2026-03-02T08:30:00+10:00');
+});
+
+test('lists the embedded photo files in an attribute', async () => {
+  const sample = await fixture.insertSample();
+  await fixture.insertPhoto(sample);
+  await fixture.insertPhoto(sample, { sortIndex: 1 });
+
+  const { placemarks } = await exportKmz(fixture);
+
+  expect(placemarks[0].attributes.PhotoFiles).toBe('files/SS-001_1.jpg;files/SS-001_2.jpg');
+});
+
+test('has no photo file attribute when photos are excluded', async () => {
+  await fixture.insertPhoto(await fixture.insertSample());
+
+  const { placemarks } = await exportKmz(fixture, { includePhotos: false });
+
+  expect(placemarks[0].attributes).not.toHaveProperty('PhotoFiles');
+});
