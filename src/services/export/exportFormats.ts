@@ -1,11 +1,4 @@
-import type { ServiceContext } from '@/services/serviceContext';
-import type { ExportFormat, ExportRequest, ExportTask } from '@/types/export.types';
-
-import { writeCsv } from './csvWriter';
-import { writeGeoJson } from './geoJsonWriter';
-import { writeKmz } from './kmzWriter';
-import { writePdf } from './pdfWriter';
-import { writeXlsx } from './xlsxWriter';
+import type { ExportFormat, ExportRequest } from '@/types/export.types';
 
 interface FormatDefinition {
   label: string;
@@ -14,7 +7,6 @@ interface FormatDefinition {
   photoSupport: 'originalOrThumbnail' | 'thumbnail' | 'none';
   /** For the size estimate: the typical size of a file without photos. */
   typicalSize: { baseBytes: number; bytesPerSample: number };
-  writeFile(context: ServiceContext, task: ExportTask): Promise<void>;
 }
 
 export const FORMAT_DEFINITIONS: Record<ExportFormat, FormatDefinition> = {
@@ -23,35 +15,30 @@ export const FORMAT_DEFINITIONS: Record<ExportFormat, FormatDefinition> = {
     mimeType: 'application/vnd.google-earth.kmz',
     photoSupport: 'originalOrThumbnail',
     typicalSize: { baseBytes: 3_000, bytesPerSample: 2_500 },
-    writeFile: writeKmz,
   },
   pdf: {
     label: 'PDF',
     mimeType: 'application/pdf',
     photoSupport: 'thumbnail',
     typicalSize: { baseBytes: 80_000, bytesPerSample: 6_000 },
-    writeFile: writePdf,
   },
   xlsx: {
     label: 'Excel',
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     photoSupport: 'none',
     typicalSize: { baseBytes: 9_000, bytesPerSample: 150 },
-    writeFile: writeXlsx,
   },
   csv: {
     label: 'CSV',
     mimeType: 'text/csv',
     photoSupport: 'none',
     typicalSize: { baseBytes: 200, bytesPerSample: 200 },
-    writeFile: writeCsv,
   },
   geojson: {
     label: 'GeoJSON',
     mimeType: 'application/geo+json',
     photoSupport: 'none',
     typicalSize: { baseBytes: 100, bytesPerSample: 480 },
-    writeFile: writeGeoJson,
   },
 };
 

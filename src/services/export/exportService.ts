@@ -22,6 +22,7 @@ import {
   saveJob,
 } from './exportJobs';
 import { REFUSAL_MESSAGES, isDateInRange, loadExportData, planExport } from './exportPlan';
+import { EXPORT_WRITERS } from './exportWriters';
 import { buildExportFileName } from './fileNames';
 
 async function buildFile(
@@ -34,7 +35,7 @@ async function buildFile(
   const samples = allSamples.filter((sample) => isDateInRange(sample.capturedOn, job));
   const { existingPhotos, sampleIdsWithMissingPhotos } = await findPhotoFiles(context, job, samples, signal);
   const outputPath = getJobTemporaryPath(job);
-  await FORMAT_DEFINITIONS[job.format].writeFile(context, {
+  await EXPORT_WRITERS[job.format](context, {
     project,
     samples,
     embeddedPhotos: groupByKey(existingPhotos, (photo) => photo.sampleId),
