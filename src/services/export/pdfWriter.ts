@@ -1,17 +1,17 @@
-import { encodeBase64 } from '@/services/archive/bytes';
-import { createEventLoopYielder } from '@/services/archive/eventLoop';
 import type { ServiceContext } from '@/services/serviceContext';
-import { getThumbnailPath } from '@/services/storage/storagePaths';
 import type { ExportTask } from '@/types/export.types';
 import type { PdfPageLayout } from '@/types/platform.types';
 import { UserFacingError, logError } from '@/utils/errors';
 import { createTaskQueue } from '@/utils/taskQueue';
 
-import { buildReportHtml, type Thumbnails } from './pdfReport';
+import { buildReportParts, joinReportParts, measureTextBytes } from './pdfReport';
+import { PDF_TOO_LARGE_MESSAGE, encodeThumbnails } from './pdfThumbnails';
 
 export const PDF_RENDER_TIMEOUT_MS = 300_000;
+/** The document crosses to the print engine as one string, which is copied several times on the way. */
+export const MAX_HTML_BYTES = 25_000_000;
 
-const A4_LAYOUT: PdfPageLayout = { widthPt: 595, heightPt: 842, marginPt: 42 };
+export const A4_LAYOUT: PdfPageLayout = { widthPt: 595, heightPt: 842, marginPt: 42 };
 const LETTER_LAYOUT: PdfPageLayout = { widthPt: 612, heightPt: 792, marginPt: 42 };
 // The regions whose paper size in Unicode CLDR is US Letter.
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
@@ -19,19 +19,15 @@ const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 // Concurrent renders can hang Android's print engine, of which the process has one.
 const runRenderExclusively = createTaskQueue();
 
-async function readThumbnails(context: ServiceContext, task: ExportTask): Promise<Thumbnails> {
-  const photos = [...task.embeddedPhotos.values()].flat();
-  const thumbnails = new Map<string, string>();
-  const yieldIfDue = createEventLoopYielder();
-  for (const photo of photos) {
-    thumbnails.set(
-      photo.id,
-      encodeBase64(await context.fileStorage.readFile(getThumbnailPath(photo.fileUri))),
-    );
-    task.onProgress({ stage: 'photos', completedCount: thumbnails.size, totalCount: photos.length });
-    await yieldIfDue();
-  }
-  return thumbnails;
+async function buildReportHtml(
+  context: ServiceContext,
+  task: ExportTask,
+  pageLayout: PdfPageLayout,
+): Promise<string> {
+  const parts = await buildReportParts(task, pageLayout);
+  const imageBudgetBytes = MAX_HTML_BYTES - (await measureTextBytes(parts));
+  if (imageBudgetBytes < 0) throw new UserFacingError(PDF_TOO_LARGE_MESSAGE);
+  return joinReportParts(parts, await encodeThumbnails(context, task, imageBudgetBytes));
 }
 
 function renderWithTimeout(
@@ -55,7 +51,7 @@ function renderWithTimeout(
 
 export async function writePdf(context: ServiceContext, task: ExportTask): Promise<void> {
   const pageLayout = LETTER_REGIONS.includes(context.device.regionCode ?? '') ? LETTER_LAYOUT : A4_LAYOUT;
-  const html = await buildReportHtml(task, await readThumbnails(context, task), pageLayout);
+  const html = await buildReportHtml(context, task, pageLayout);
   task.onProgress({ stage: 'finishing' });
   await runRenderExclusively(() => renderWithTimeout(context, html, pageLayout, task.outputPath));
 }
