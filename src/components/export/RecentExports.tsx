@@ -51,7 +51,7 @@ function JobRow({
     );
   }
 
-  const details = [timeText, formatByteSize(file.sizeBytes)];
+  const details = [FORMAT_DEFINITIONS[file.format].label, timeText, formatByteSize(file.sizeBytes)];
   if (file.sampleIdsWithMissingPhotos.length > 0) details.push('Photos missing');
   return (
     <Touchable

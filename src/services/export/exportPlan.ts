@@ -19,7 +19,7 @@ import { assignPhotoStems } from './fileNames';
 export const PDF_WARNING_PHOTO_COUNT = 300;
 const MAX_PDF_PHOTO_COUNT = 2_000;
 const MAX_KMZ_BYTES = 2e9;
-const TYPICAL_THUMBNAIL_BYTES = 35_000;
+const TYPICAL_THUMBNAIL_BYTES = 45_000;
 // The PDF writer shrinks thumbnails to keep its HTML under 25 MB, which holds this much before base64 encoding.
 const MAX_PDF_PHOTO_BYTES = 18_000_000;
 
