@@ -1,6 +1,7 @@
 import type JSZip from 'jszip';
 
 import type { ServiceContext } from '@/services/serviceContext';
+import { splitIntoChunks } from '@/utils/arrays';
 import { UserFacingError } from '@/utils/errors';
 
 import { concatBytes } from './bytes';
@@ -12,6 +13,8 @@ const MAX_ENTRY_COUNT = 0xffff;
 const MAX_ARCHIVE_BYTES = 0xffff_ffff;
 // Covers an entry's local header and central directory record, each of which holds its name.
 const ENTRY_OVERHEAD_BYTES = 1_024;
+// jszip emits chunks of up to 16 KiB, so one write copies at most 1 MiB.
+const CHUNKS_PER_WRITE = 64;
 
 export interface ZipEntry {
   name: string;
@@ -32,8 +35,8 @@ function checkArchiveLimits(entries: readonly ZipEntry[]): void {
   if (entries.length > MAX_ENTRY_COUNT || maxSizeBytes > MAX_ARCHIVE_BYTES) throw new ArchiveTooLargeError();
 }
 
-/** Takes the content of the next entry and returns the archive bytes that it completes. */
-type EntryEncoder = (content: Uint8Array) => Promise<Uint8Array>;
+/** Takes the content of the next entry and returns the archive chunks that it completes. */
+type EntryEncoder = (content: Uint8Array) => Promise<Uint8Array[]>;
 
 /**
  * jszip needs every entry before it starts, so each is added as a pending promise, which also holds the stream
@@ -83,7 +86,7 @@ async function createEntryEncoder(
       await yieldIfDue(stream);
       await new Promise<void>((resolve) => setImmediate(resolve));
     }
-    return concatBytes(chunks.splice(0));
+    return chunks.splice(0);
   };
 }
 
@@ -95,6 +98,8 @@ export async function writeZipArchive(
   onEntryWritten: (entryIndex: number) => void,
 ): Promise<void> {
   checkArchiveLimits(entries);
+  // Evaluating jszip on first use is slow, so it starts a new time slice.
+  await yieldToEventLoop();
   const { default: Zip } = await import('jszip');
   const yieldIfDue = createEventLoopYielder();
   const names = entries.map((entry) => entry.name);
@@ -102,9 +107,12 @@ export async function writeZipArchive(
 
   await writeToFile(context.fileStorage, outputPath, async (writer) => {
     for (const [entryIndex, entry] of entries.entries()) {
-      await writer.write(await encodeEntry(await entry.readBytes()));
+      const chunks = await encodeEntry(await entry.readBytes());
+      for (const chunkGroup of splitIntoChunks(chunks, CHUNKS_PER_WRITE)) {
+        await writer.write(concatBytes(chunkGroup));
+        await yieldIfDue();
+      }
       onEntryWritten(entryIndex);
-      await yieldIfDue();
     }
   });
 }

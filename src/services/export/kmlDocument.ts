@@ -1,4 +1,5 @@
 import { concatBytes, encodeUtf8 } from '@/services/archive/bytes';
+import { yieldToEventLoop } from '@/services/archive/eventLoop';
 import type { ExportPhoto, ExportSample, ExportTask } from '@/types/export.types';
 
 import { escapeHtml, escapeXml } from './escaping';
@@ -65,6 +66,8 @@ export async function buildKmlDocument(task: ExportTask): Promise<Uint8Array> {
       batch.map((sample) => renderPlacemark(sample, task.embeddedPhotos.get(sample.id) ?? [])).join(''),
     ),
   );
+  // The copy is about 20 MB for 10,000 samples, so it starts a new time slice.
+  await yieldToEventLoop();
   return concatBytes([
     encodeUtf8(renderHeader(task.project.name)),
     ...placemarks,

@@ -17,6 +17,10 @@ export async function buildWorkbook(task: ExportTask): Promise<Workbook> {
   const excel = await import('exceljs/dist/exceljs.bare.min.js');
   const workbook = new excel.Workbook();
   workbook.creator = 'Lithopin';
+  // A frozen sheet's view refers to the workbook's first view, which exceljs does not write by default.
+  workbook.views = [
+    { x: 0, y: 0, width: 28_000, height: 16_000, firstSheet: 0, activeTab: 0, visibility: 'visible' },
+  ];
   const appendSamples = addSheet(workbook, 'Samples', SAMPLE_FIELDS);
   const appendPhotos = addSheet(workbook, 'Photos', PHOTO_FIELDS);
 

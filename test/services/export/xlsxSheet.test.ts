@@ -40,6 +40,15 @@ test('wraps notes', async () => {
   expect((await writeSheet(FIELDS, [ROW])).getCell('C2').alignment.wrapText).toBe(true);
 });
 
+test.each([
+  ['a line break', 'a\nb', 30],
+  ['a long line', 'word '.repeat(24), 45],
+  ['double-width characters', '岩'.repeat(30), 30],
+  ['more lines than the maximum row height fits', 'a\n'.repeat(100), 409],
+])('sets the row height for notes with %s', async (_description, Notes, expectedHeight) => {
+  expect((await writeSheet(FIELDS, [{ ...ROW, Notes }])).getRow(2).height).toBe(expectedHeight);
+});
+
 test('shows coordinates with six decimals', async () => {
   expect((await writeSheet(FIELDS, [ROW])).getCell('B2').numFmt).toBe('0.000000');
 });
