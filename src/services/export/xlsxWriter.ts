@@ -12,7 +12,7 @@ import { addSheet } from './xlsxSheet';
 // Compression is most of the cost of a workbook; level 1 is the fastest that compresses.
 const COMPRESSION_LEVEL = 1;
 
-export async function buildWorkbook(task: ExportTask): Promise<Workbook> {
+async function buildWorkbook(task: ExportTask): Promise<Workbook> {
   // The default browser build replaces the global Promise; the bare build has no polyfills.
   const excel = await import('exceljs/dist/exceljs.bare.min.js');
   const workbook = new excel.Workbook();
