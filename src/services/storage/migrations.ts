@@ -40,7 +40,7 @@ const SCHEMA_VERSION_1 = `
     searchKey TEXT NOT NULL
   );
   CREATE UNIQUE INDEX samplesBySampleId ON samples (projectId, sampleIdKey);
-  CREATE INDEX samplesByCaptureTime ON samples (projectId, capturedAt, id);
+  CREATE INDEX samplesByCaptureTime ON samples (projectId, capturedAt, id, capturedAtOffsetMinutes);
   CREATE INDEX samplesByUpdateTime ON samples (projectId, updatedAt);
 
   CREATE TABLE photos (
