@@ -1,5 +1,7 @@
 import { addHours, startOfDay, subDays } from 'date-fns';
 
+import { DEFAULT_PROJECT_OPTIONS } from '@/services/projects/projectOptions';
+import { EMPTY_PROGRAMME_FIELDS } from '@/services/samples/programmeFields';
 import type { Project } from '@/types/project.types';
 import type { Sample } from '@/types/sample.types';
 import { getDeviceOffsetMinutes } from '@/utils/localTime';
@@ -59,6 +61,7 @@ export function buildSamples(template: ProjectTemplate, now: Date): DemoSample[]
       capturedAt,
       capturedAtOffsetMinutes: getDeviceOffsetMinutes(captureDate),
       placeName: null,
+      ...EMPTY_PROGRAMME_FIELDS,
       createdAt: capturedAt,
       updatedAt: capturedAt,
     };
@@ -75,6 +78,7 @@ export function buildProject(template: ProjectTemplate, now: Date): Project {
     idPrefix,
     nextSeq: sampleCount + 1,
     lastBackupAt: null,
+    ...DEFAULT_PROJECT_OPTIONS,
     createdAt: getCaptureDate(template, sampleCount - 1, now).toISOString(),
     updatedAt: getCaptureDate(template, 0, now).toISOString(),
   };

@@ -13,6 +13,7 @@ import { ExportScreen } from './screens/ExportScreen';
 import { MapScreen } from './screens/MapScreen';
 import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
 import { ProjectDetailScreen } from './screens/ProjectDetailScreen';
+import { ProjectOptionsScreen } from './screens/ProjectOptionsScreen';
 import { SampleDetailScreen } from './screens/SampleDetailScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -26,6 +27,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+        <Stack.Screen name="ProjectOptions" component={ProjectOptionsScreen} />
         <Stack.Screen name="Capture" component={CaptureScreen} />
         <Stack.Screen name="SampleDetail" component={SampleDetailScreen} />
         <Stack.Screen name="EditSample" component={EditSampleScreen} />

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { PinLabelView } from '@/components/map/PinLabelView';
 import { groupPins } from '@/services/map/clustering';
 import { buildPinOverlay, buildSelectionOverlay } from '@/services/map/overlays';
-import { buildPinLabels } from '@/services/map/pinLabels';
+import { buildPinLabels, getPinName } from '@/services/map/pinLabels';
 import { resolveTap } from '@/services/map/pinSelection';
 import { SAMPLE_TYPE_LABELS } from '@/services/samples/sampleLabels';
 import type { MapStore } from '@/stores/mapStore';
@@ -56,7 +56,7 @@ export function useMapPins({ store, points, viewport, moveCamera }: MapPinsOptio
       if (action.kind === 'zoom') moveCamera(action.camera);
       if (action.kind !== 'list') return;
       const items = action.points.map((point) => ({
-        label: point.sampleId,
+        label: getPinName(point),
         description: SAMPLE_TYPE_LABELS[point.type],
         icon: 'place' as const,
         onPress: () => store.setState({ selectedId: point.id }),

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { DeleteProjectDialog } from '@/components/project/DeleteProjectDialog';
 import { ProjectFormDialog } from '@/components/project/ProjectFormDialog';
 import { describeBackupStatus } from '@/services/backup/backupStatus';
@@ -9,6 +11,7 @@ import { useDialogs } from './useDialogs';
 /** Returns a function that opens a project's menu. */
 export function useProjectMenu(onDeleted?: () => void): (project: ProjectSummary) => void {
   const { showDialog, showMenu } = useDialogs();
+  const navigation = useNavigation();
   const backUpProject = useBackup();
   return (project) =>
     showMenu(project.name, [
@@ -16,6 +19,12 @@ export function useProjectMenu(onDeleted?: () => void): (project: ProjectSummary
         label: 'Rename or edit',
         icon: 'edit',
         onPress: () => showDialog((close) => <ProjectFormDialog project={project} onClose={close} />),
+      },
+      {
+        label: 'Project options',
+        description: 'Numbering, collector, depth, QC samples',
+        icon: 'tune',
+        onPress: () => navigation.navigate('ProjectOptions', { projectId: project.id }),
       },
       {
         label: 'Back up project',

@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { confirmSaveRequest } from '@/components/form/positionQuestions';
 import { useServices } from '@/contexts/ServicesContext';
+import { createNextForm } from '@/services/samples/followOnForms';
 import { fillPlaceName } from '@/services/samples/placeNames';
 import { saveSample } from '@/services/samples/saveSample';
 import type { SampleFormStore } from '@/stores/sampleFormStore';
+import type { Sample } from '@/types/sample.types';
+import type { SampleForm } from '@/types/sampleForm.types';
 
 import { useDialogs } from './useDialogs';
 import { useHaptic } from './useHaptic';
@@ -12,12 +15,16 @@ import { useSetting } from './useSetting';
 import { useSubmit } from './useSubmit';
 
 interface SaveState {
-  saveForm: () => void;
+  saveAndClose: () => void;
+  saveAndContinue: () => void;
   isSaving: boolean;
   errorMessage: string | null;
 }
 
-export function useSaveSample(store: SampleFormStore): SaveState {
+export function useSaveSample(
+  store: SampleFormStore,
+  onNextForm: (form: SampleForm, savedSampleId: string) => void,
+): SaveState {
   const navigation = useNavigation();
   const services = useServices();
   const dialogs = useDialogs();
@@ -27,7 +34,8 @@ export function useSaveSample(store: SampleFormStore): SaveState {
     'Everything you entered is still here. Try again.',
   );
 
-  async function saveAndClose(): Promise<void> {
+  /** `onSaved` runs apart from the save, so that its failure is never shown as "Not saved". */
+  async function saveForm(onSaved: (sample: Sample, form: SampleForm) => Promise<void>): Promise<void> {
     const { form, phase } = store.getState();
     if (phase !== 'open') return;
     const liveFix = store.tracker.store.getState().fix;
@@ -41,11 +49,24 @@ export function useSaveSample(store: SampleFormStore): SaveState {
       playHaptic('error');
       throw error;
     });
+    store.setState({ phase: 'closed' });
     playHaptic('success');
     if (isPlaceLookupOn) void fillPlaceName(services, sample);
-    store.setState({ phase: 'closed' });
+    dialogs.runAction(`${sample.sampleId} was saved, but the next step failed`, () => onSaved(sample, form));
+  }
+
+  async function closeForm(): Promise<void> {
     navigation.goBack();
   }
 
-  return { saveForm: () => submit(saveAndClose), isSaving: isSubmitting, errorMessage };
+  async function openNextForm(sample: Sample, form: SampleForm): Promise<void> {
+    onNextForm(await createNextForm(services, form), sample.sampleId);
+  }
+
+  return {
+    saveAndClose: () => submit(() => saveForm(closeForm)),
+    saveAndContinue: () => submit(() => saveForm(openNextForm)),
+    isSaving: isSubmitting,
+    errorMessage,
+  };
 }

@@ -20,20 +20,26 @@ export function throwIfCancelled(signal: AbortSignal): void {
   if (signal.aborted) throw new JobCancelledError();
 }
 
-/** A locked screen suspends the app mid-job. The job still runs if the screen cannot be kept on. */
-export async function runKeepingAwake<Result>(
-  { device }: ServiceContext,
-  job: () => Promise<Result>,
-): Promise<Result> {
+/** Returns the function that lets the screen sleep again. A failure is logged: the work goes on without it. */
+export function keepScreenAwake({ device }: ServiceContext): () => void {
   const tag = device.generateUuid();
   const setKeepAwake = (isActive: boolean): Promise<void> =>
     device
       .setKeepAwake(tag, isActive)
       .catch((error: unknown) => logError(`setKeepAwake(${isActive})`, error));
-  await setKeepAwake(true);
+  const activation = setKeepAwake(true);
+  return () => void activation.then(() => setKeepAwake(false));
+}
+
+/** A locked screen suspends the app mid-job. */
+export async function runKeepingAwake<Result>(
+  context: ServiceContext,
+  job: () => Promise<Result>,
+): Promise<Result> {
+  const allowSleep = keepScreenAwake(context);
   try {
     return await job();
   } finally {
-    await setKeepAwake(false);
+    allowSleep();
   }
 }

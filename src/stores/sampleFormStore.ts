@@ -4,15 +4,18 @@ import { refineInitialFix } from '@/services/location/captureFix';
 import { isFixStale } from '@/services/location/fixRules';
 import type { PositionTracker } from '@/services/location/positionTracker';
 import { addPhotoToForm } from '@/services/samples/formPhotos';
-import { getCoordinateTexts } from '@/services/samples/sampleForm';
+import { fixPosition } from '@/services/samples/positionEntry';
 import type { PositionFix } from '@/types/location.types';
+import type { Unsubscribe } from '@/types/platform.types';
 import type { SamplePosition } from '@/types/sample.types';
-import type { FormPhoto, SampleForm } from '@/types/sampleForm.types';
+import type { FormPhoto, SampleForm, SampleTextField } from '@/types/sampleForm.types';
+import type { FieldErrors } from '@/types/validation.types';
 import { getDeviceOffsetMinutes } from '@/utils/localTime';
 
 export interface SampleFormState {
   form: SampleForm;
-  isSampleIdDuplicate: boolean;
+  /** Errors that need the database, which arrive a moment after the keystroke. */
+  lookupErrors: FieldErrors<SampleTextField>;
   /** Photos that are picked and still being processed. */
   pendingPhotoCount: number;
   /** The draft is written only while "open". Once "closed", leaving needs no question. */
@@ -27,6 +30,10 @@ export interface SampleFormStore extends StoreApi<SampleFormState> {
   applyInput(changes: Partial<SampleForm>): void;
   setTexts(texts: Partial<SampleForm['texts']>): void;
   setFixedPosition(position: SamplePosition): void;
+  /** Drops a copied or averaged position. */
+  switchToLiveFix(): void;
+  /** Keeps `initialFix` and the manual switch in step with the tracker, until the result is called. */
+  followTracker(): Unsubscribe;
   addPhoto(photo: FormPhoto): void;
   removePhoto(photoId: string): void;
   setPhotoCaption(photoId: string, caption: string): void;
@@ -39,7 +46,7 @@ export function createSampleFormStore(
 ): SampleFormStore {
   const store = createStore<SampleFormState>(() => ({
     form: initialForm,
-    isSampleIdDuplicate: false,
+    lookupErrors: {},
     pendingPhotoCount: 0,
     phase: 'open',
     draftError: null,
@@ -49,8 +56,8 @@ export function createSampleFormStore(
     store.setState({ form: { ...getForm(), ...changes } });
 
   function offerFix(fix: PositionFix | null): void {
-    const { mode, firstInput, initialFix, isResumed } = getForm();
-    if (mode !== 'capture' || isResumed || !firstInput || !fix || isFixStale(fix, Date.now())) return;
+    const { fixedPosition, firstInput, initialFix, isResumed } = getForm();
+    if (fixedPosition || isResumed || !firstInput || !fix || isFixStale(fix, Date.now())) return;
     const refinedFix = refineInitialFix(initialFix, fix, accuracyWarnM);
     if (refinedFix !== initialFix) updateForm({ initialFix: refinedFix });
   }
@@ -58,14 +65,15 @@ export function createSampleFormStore(
   /** Opens the manual fields when location is denied, and closes them if it is granted before any is typed. */
   function followPermission(isDenied: boolean): void {
     const { fixedPosition, initialFix, texts } = getForm();
-    if (!fixedPosition && !initialFix && texts.lat === '' && texts.lon === '')
-      updateForm({ isManual: isDenied });
+    const isTyped = [texts.lat, texts.lon, texts.easting, texts.northing].some(Boolean);
+    if (!fixedPosition && !initialFix && !isTyped) updateForm({ isManual: isDenied });
   }
 
-  tracker.store.subscribe(({ fix, access }, previous) => {
-    if (fix !== previous.fix) offerFix(fix);
-    if ((access === 'denied') !== (previous.access === 'denied')) followPermission(access === 'denied');
-  });
+  const followTracker = (): Unsubscribe =>
+    tracker.store.subscribe(({ fix, access }, previous) => {
+      if (fix !== previous.fix) offerFix(fix);
+      if ((access === 'denied') !== (previous.access === 'denied')) followPermission(access === 'denied');
+    });
 
   function applyInput(changes: Partial<SampleForm>): void {
     if (getForm().firstInput) return updateForm(changes);
@@ -82,12 +90,12 @@ export function createSampleFormStore(
     tracker,
     applyInput,
     setTexts: (texts) => applyInput({ texts: { ...getForm().texts, ...texts } }),
-    setFixedPosition: (position) =>
-      applyInput({
-        fixedPosition: position,
-        isManual: false,
-        texts: { ...getForm().texts, ...getCoordinateTexts(position) },
-      }),
+    followTracker,
+    setFixedPosition: (position) => applyInput({ ...fixPosition(getForm(), position), isManual: false }),
+    switchToLiveFix() {
+      applyInput({ ...fixPosition(getForm(), null), isManual: false, initialFix: null, isResumed: false });
+      offerFix(tracker.store.getState().fix);
+    },
     addPhoto: (photo) => applyInput(addPhotoToForm(getForm(), photo)),
     removePhoto: (photoId) =>
       applyInput({

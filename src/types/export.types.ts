@@ -1,3 +1,4 @@
+import type { ExportField } from './exportField.types';
 import type { Photo } from './photo.types';
 import type { Project } from './project.types';
 import type { Sample } from './sample.types';
@@ -91,6 +92,8 @@ export type ProgressListener = (progress: ExportProgress) => void;
 
 /** The input of a format's writer. */
 export interface ExportTask extends ExportData {
+  /** The columns of this export. */
+  fields: readonly ExportField<ExportSample>[];
   /** The photos to embed, by `Sample.id`. Each one's file exists. */
   embeddedPhotos: Map<string, EmbeddedPhoto[]>;
   outputPath: string;

@@ -5,3 +5,16 @@ export interface Coordinates {
 }
 
 export type CoordinateAxis = keyof Coordinates;
+
+export type Hemisphere = 'north' | 'south';
+
+export interface UtmZone {
+  zone: number;
+  hemisphere: Hemisphere;
+}
+
+/** Metres, on WGS84. */
+export interface UtmCoordinates extends UtmZone {
+  easting: number;
+  northing: number;
+}

@@ -3,8 +3,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type RootStackParamList = {
   Home: undefined;
   ProjectDetail: { projectId: string };
-  /** `shouldResume` opens the draft without asking. */
-  Capture: { projectId: string; shouldResume?: boolean };
+  ProjectOptions: { projectId: string };
+  /** `shouldResume` opens the draft without asking. `sourceUuid` is the sample whose position is copied. */
+  Capture: { projectId: string; shouldResume?: boolean; sourceUuid?: string };
   SampleDetail: { sampleUuid: string };
   EditSample: { sampleUuid: string; shouldResume?: boolean };
   PhotoViewer: { sampleUuid: string; photoIndex: number };

@@ -1,6 +1,17 @@
 import type { Coordinates } from './geo.types';
+import type { DepthUnit } from './sample.types';
 
-export interface Project {
+export interface ProjectOptions {
+  /** The suggested number is padded to this many digits. */
+  seqDigitCount: number;
+  collectedBy: string | null;
+  isDepthEnabled: boolean;
+  /** For new samples; each sample keeps the unit that it was recorded in. */
+  depthUnit: DepthUnit;
+  isQcEnabled: boolean;
+}
+
+export interface Project extends ProjectOptions {
   id: string;
   name: string;
   site: string | null;

@@ -1,7 +1,7 @@
 import type { CaptureDayTotals, ExportJob } from './export.types';
 import type { Photo } from './photo.types';
 import type { Project, ProjectSummary } from './project.types';
-import type { Sample, SampleLogEntry, SamplePoint } from './sample.types';
+import type { ObservationField, Sample, SampleLogEntry, SamplePoint, SampleType } from './sample.types';
 import type { Draft } from './sampleForm.types';
 import type { StoredSettings } from './settings.types';
 
@@ -29,10 +29,19 @@ export interface SampleFilter {
   searchText?: string;
   /** Inclusive lower and exclusive upper bound of `capturedAt`. */
   capturedBetween?: [string, string];
+  type?: SampleType;
+  /** Compared by `normalizeKey`. */
+  locationId?: string;
+  originalUuid?: string;
 }
 
+/** Newest capture first, or natural order of the ID. */
+export type SampleOrder = 'time' | 'id';
+
 export interface SampleLogQuery extends SampleFilter {
-  limit: number;
+  /** Defaults to "time". */
+  order?: SampleOrder;
+  limit?: number;
 }
 
 export interface SurveyRepository {
@@ -53,7 +62,8 @@ export interface SurveyRepository {
   listSamples(projectId: string): Promise<Sample[]>;
   /** With a `limit`, those with the lowest `id`: UUIDs are random, so that is an even spread. */
   listSamplePoints(projectId: string, limit?: number): Promise<SamplePoint[]>;
-  /** Newest capture first. */
+  /** The values of `field` in the project, most used first. */
+  listCommonValues(projectId: string, field: ObservationField, limit: number): Promise<string[]>;
   listSampleLog(query: SampleLogQuery): Promise<SampleLogEntry[]>;
   countSamples(filter: SampleFilter): Promise<number>;
   /** Compares IDs by `normalizeKey`. */

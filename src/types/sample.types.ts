@@ -9,6 +9,33 @@ export type PositionSource = (typeof POSITION_SOURCES)[number];
 export const OBSERVATION_FIELDS = ['lithology', 'colour', 'moisture', 'condition'] as const;
 export type ObservationField = (typeof OBSERVATION_FIELDS)[number];
 
+export const DEPTH_UNITS = ['m', 'ft'] as const;
+export type DepthUnit = (typeof DEPTH_UNITS)[number];
+
+export const QC_ROLES = ['primary', 'duplicate', 'blank', 'standard'] as const;
+export type QcRole = (typeof QC_ROLES)[number];
+
+export interface DepthInterval {
+  depthFrom: number | null;
+  depthTo: number | null;
+  /** Null when both depths are. */
+  depthUnit: DepthUnit | null;
+}
+
+/** The link from a duplicate to its original. It outlives the original, whose ID is still on a bag. */
+export interface OriginalLink {
+  originalUuid: string | null;
+  originalSampleId: string | null;
+}
+
+/** The fields that project options add. */
+export interface ProgrammeFields extends DepthInterval, OriginalLink {
+  collectedBy: string | null;
+  /** The borehole or pit. */
+  locationId: string | null;
+  qcRole: QcRole;
+}
+
 export interface SamplePosition extends Coordinates {
   /** Metres above mean sea level; null when unknown. */
   altitude: number | null;
@@ -17,7 +44,7 @@ export interface SamplePosition extends Coordinates {
 }
 
 /** All timestamps are ISO 8601 in UTC. */
-export interface Sample extends SamplePosition {
+export interface Sample extends SamplePosition, ProgrammeFields {
   id: string;
   projectId: string;
   /** The label on the bag, such as "SS-001". */
@@ -38,7 +65,7 @@ export interface Sample extends SamplePosition {
 }
 
 /** What a map needs of a sample. */
-export type SamplePoint = Pick<Sample, 'id' | 'sampleId' | 'type' | 'lat' | 'lon'>;
+export type SamplePoint = Pick<Sample, 'id' | 'sampleId' | 'type' | 'qcRole' | 'lat' | 'lon'>;
 
 export interface SampleLogEntry extends Sample {
   photoCount: number;

@@ -1,9 +1,19 @@
-import type { Coordinates } from './geo.types';
+import type { CoordinateAxis, Coordinates, Hemisphere } from './geo.types';
 import type { PositionFix } from './location.types';
 import type { Photo } from './photo.types';
-import type { ObservationField, SamplePosition, SampleType } from './sample.types';
+import type {
+  DepthUnit,
+  ObservationField,
+  OriginalLink,
+  QcRole,
+  SamplePosition,
+  SampleType,
+} from './sample.types';
 
-export type SampleTextField = 'sampleId' | 'description' | ObservationField | 'notes' | 'lat' | 'lon';
+export type PositionTextField = CoordinateAxis | 'zone' | 'easting' | 'northing';
+type ProgrammeTextField = 'locationId' | 'depthFrom' | 'depthTo' | 'originalSampleId' | 'collectedBy';
+export type SampleTextField =
+  'sampleId' | 'description' | ObservationField | 'notes' | PositionTextField | ProgrammeTextField;
 
 export interface FormPhoto extends Omit<Photo, 'sampleId' | 'lat' | 'lon' | 'sortIndex' | 'caption'> {
   /** Null until Save gives it the sample's position. */
@@ -26,9 +36,20 @@ export interface SampleForm {
   /** As typed. */
   texts: Record<SampleTextField, string>;
   type: SampleType;
+  qcRole: QcRole;
+  depthUnit: DepthUnit;
+  /** The link that the edited sample had, which stays valid after its original is deleted. */
+  storedOriginal: OriginalLink | null;
+  /** The optional sections: those that the project turns on, and those that the sample has values for. */
+  sections: { hasDepth: boolean; hasQc: boolean; hasCollector: boolean };
   isManual: boolean;
+  entryFormat: 'degrees' | 'utm';
+  /** For UTM entry. Null until the user chooses, because a zone's letter is ambiguous. */
+  hemisphere: Hemisphere | null;
   /** A position that is stored as it is. Null follows the live fix. */
   fixedPosition: SamplePosition | null;
+  /** `sampleId` of the sample that `fixedPosition` was copied from. */
+  copiedFromSampleId: string | null;
   initialFix: PositionFix | null;
   /** The time of the user's first input; null while the form is untouched. */
   firstInput: { time: string; offsetMinutes: number } | null;

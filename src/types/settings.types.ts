@@ -1,4 +1,4 @@
-export type CoordinateFormat = 'dd' | 'dms';
+export type CoordinateFormat = 'dd' | 'dms' | 'utm';
 export type PhotoQuality = 'high' | 'compressed';
 
 export interface Settings {

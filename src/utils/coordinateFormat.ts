@@ -1,5 +1,7 @@
-import type { CoordinateAxis, Coordinates } from '@/types/geo.types';
+import type { CoordinateAxis, Coordinates, UtmCoordinates } from '@/types/geo.types';
 import type { CoordinateFormat } from '@/types/settings.types';
+
+import { convertToUtm } from './utm';
 
 const CENTISECONDS_PER_MINUTE = 6_000;
 const CENTISECONDS_PER_DEGREE = 360_000;
@@ -33,10 +35,23 @@ export function toDisplayMinus(numberText: string): string {
 export interface CoordinatePart {
   label: string;
   text: string;
+  /** Where the label is not shown; defaults to `text`. */
+  inlineText?: string;
 }
 
-/** The labelled components of a position, for screens. */
+function getUtmParts({ zone, hemisphere, easting, northing }: UtmCoordinates): CoordinatePart[] {
+  const [eastingText, northingText] = [easting.toFixed(0), northing.toFixed(0)];
+  return [
+    { label: 'Zone', text: `${zone} ${hemisphere}` },
+    { label: 'Easting', text: eastingText, inlineText: `${eastingText} E` },
+    { label: 'Northing', text: northingText, inlineText: `${northingText} N` },
+  ];
+}
+
+/** The labelled components of a position, for screens. Near the poles, where UTM is undefined, they are decimal degrees. */
 export function getCoordinateParts(coordinates: Coordinates, format: CoordinateFormat): CoordinatePart[] {
+  const utm = format === 'utm' ? convertToUtm(coordinates) : null;
+  if (utm) return getUtmParts(utm);
   const formatAxis = (axis: CoordinateAxis): string =>
     format === 'dms'
       ? formatDms(coordinates[axis], axis)
@@ -48,10 +63,14 @@ export function getCoordinateParts(coordinates: Coordinates, format: CoordinateF
 }
 
 /** A position on one line, for screens. */
-export function formatCoordinates(coordinates: Coordinates, format: CoordinateFormat): string {
+export function formatCoordinates(
+  coordinates: Coordinates,
+  format: CoordinateFormat,
+  separator = ', ',
+): string {
   return getCoordinateParts(coordinates, format)
-    .map((part) => part.text)
-    .join(', ');
+    .map((part) => part.inlineText ?? part.text)
+    .join(separator);
 }
 
 export function formatAltitude(altitudeM: number): string {

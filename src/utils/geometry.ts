@@ -10,7 +10,9 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Distance on the WGS84 ellipsoid. */
 export function measureDistanceM(from: Coordinates, to: Coordinates): number {
-  const distanceM = new EllipsoidalPoint(from.lat, from.lon).distanceTo(new EllipsoidalPoint(to.lat, to.lon));
+  // With absolute longitudes, geodesy takes 180 and −180 for antipodes.
+  const lonDifference = wrapLongitude(to.lon - from.lon);
+  const distanceM = new EllipsoidalPoint(from.lat, 0).distanceTo(new EllipsoidalPoint(to.lat, lonDifference));
   // Vincenty's method does not converge for nearly antipodal points.
   return Number.isNaN(distanceM)
     ? new SphericalPoint(from.lat, from.lon).distanceTo(new SphericalPoint(to.lat, to.lon))

@@ -4,6 +4,14 @@ export function normalizeKey(text: string): string {
   return text.trim().normalize('NFC').toLowerCase().replaceAll('ς', 'σ');
 }
 
+// No run of digits is longer than a whole sample ID.
+const SORTED_NUMBER_LENGTH = 40;
+
+/** A key whose plain text order is the natural order of `text`: SS-9 before SS-10. */
+export function buildNaturalSortKey(text: string): string {
+  return normalizeKey(text).replace(/\d+/g, (digits) => digits.padStart(SORTED_NUMBER_LENGTH, '0'));
+}
+
 /** Trims typed text and removes NUL, at which iOS truncates bound SQL text. */
 export function cleanText(text: string): string {
   return text.replaceAll('\0', '').trim();

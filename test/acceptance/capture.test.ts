@@ -89,7 +89,7 @@ test('11. deleting a project removes it with its photo files', async () => {
   await app.captureSample({}, { hasPhoto: true });
   expect(await listStoredFilePaths(app.page)).toHaveLength(2);
 
-  await app.tap('Project options');
+  await app.tap('Project menu');
   await app.tap('Delete project');
   await app.fillFields({ 'Type the project name to confirm': 'North Ridge' });
   await app.tap('Delete');

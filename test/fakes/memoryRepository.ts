@@ -3,7 +3,7 @@ import { TABLE_NAMES } from '@/services/storage/tables';
 import type { SurveyRepository } from '@/types/repository.types';
 import { groupByKey } from '@/utils/arrays';
 import { getLocalDate } from '@/utils/localTime';
-import { normalizeKey } from '@/utils/text';
+import { buildNaturalSortKey, normalizeKey } from '@/utils/text';
 
 const FOREIGN_KEYS = [
   { table: 'samples', column: 'projectId', parentTable: 'projects' },
@@ -43,9 +43,19 @@ export function createMemoryRepository(): SurveyRepository {
   const listProjectPhotos = (projectId) =>
     listPhotos((photo) => tables.samples.get(photo.sampleId).projectId === projectId);
 
-  const filterSamples = ({ projectId, searchText = '', capturedBetween: [from, before] = ['0', '9'] }) =>
+  const filterSamples = ({
+    projectId,
+    searchText = '',
+    capturedBetween: [from, before] = ['0', '9'],
+    type,
+    locationId,
+    originalUuid,
+  }) =>
     sortBy(listInProject('samples', projectId), (sample) => sample.capturedAt + sample.id)
       .filter((sample) => buildSearchKey(sample).includes(normalizeKey(searchText)))
+      .filter((sample) => !type || sample.type === type)
+      .filter((sample) => !locationId || normalizeKey(sample.locationId ?? '') === normalizeKey(locationId))
+      .filter((sample) => !originalUuid || sample.originalUuid === originalUuid)
       .filter((sample) => sample.capturedAt >= from && sample.capturedAt < before);
 
   const listSummaries = () =>
@@ -88,16 +98,28 @@ export function createMemoryRepository(): SurveyRepository {
     listSamplePoints: async (projectId, limit) =>
       sortBy(listInProject('samples', projectId), (sample) => sample.id)
         .slice(0, limit)
-        .map(({ id, sampleId, type, lat, lon }) => ({ id, sampleId, type, lat, lon })),
+        .map(({ id, sampleId, type, qcRole, lat, lon }) => ({ id, sampleId, type, qcRole, lat, lon })),
 
     listSampleLog: async (query) =>
-      filterSamples(query)
-        .reverse()
+      (query.order === 'id'
+        ? sortBy(filterSamples(query), (sample) => buildNaturalSortKey(sample.sampleId))
+        : filterSamples(query).reverse()
+      )
         .slice(0, query.limit)
         .map((sample) => {
           const photos = listSamplePhotos(sample.id);
           return { ...sample, photoCount: photos.length, coverFileUri: photos[0]?.fileUri ?? null };
         }),
+
+    async listCommonValues(projectId, field, limit) {
+      const values = listInProject('samples', projectId)
+        .flatMap((sample) => sample[field] ?? [])
+        .sort();
+      return sortBy([...new Set(values)], (value) => -values.filter((other) => other === value).length).slice(
+        0,
+        limit,
+      );
+    },
 
     countSamples: async (filter) => filterSamples(filter).length,
     findSampleBySampleId: async (projectId, sampleId) =>

@@ -21,10 +21,12 @@ test('shows why the database did not open, and opens it on Retry', async () => {
 test('recovers from a rendering error on Restart', async () => {
   const platform = createFakePlatform();
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest
+  const listSummaries = jest
     .spyOn(platform.repository, 'listProjectSummaries')
-    .mockResolvedValueOnce([{ id: '1', updatedAt: 'invalid' }]);
+    .mockResolvedValue([{ id: '1', updatedAt: 'invalid' }]);
   await renderApp(platform);
+  await screen.findByText('Something went wrong');
+  listSummaries.mockRestore();
 
   await pressControl('Restart');
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { DEFAULT_PROJECT_OPTIONS } from '@/services/projects/projectOptions';
+import { EMPTY_PROGRAMME_FIELDS } from '@/services/samples/programmeFields';
 import { getPhotoPath } from '@/services/storage/storagePaths';
 
 const DEFAULT_TIME = '2026-03-01T02:00:00.000Z';
@@ -12,6 +14,7 @@ export function buildProject(overrides = {}) {
     idPrefix: 'SS-',
     nextSeq: 1,
     lastBackupAt: null,
+    ...DEFAULT_PROJECT_OPTIONS,
     createdAt: DEFAULT_TIME,
     updatedAt: DEFAULT_TIME,
     ...overrides,
@@ -38,6 +41,7 @@ export function buildSample(projectId, overrides = {}) {
     condition: null,
     notes: '',
     placeName: null,
+    ...EMPTY_PROGRAMME_FIELDS,
     createdAt: DEFAULT_TIME,
     updatedAt: DEFAULT_TIME,
     ...overrides,

@@ -10,9 +10,12 @@ import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SearchField } from '@/components/common/SearchField';
+import { StatusRow } from '@/components/common/StatusRow';
 import { ProjectNotices } from '@/components/project/ProjectNotices';
-import { SampleLogList } from '@/components/sample/SampleLogList';
+import { LogViewDialog, describeLogView } from '@/components/sample/LogViewDialog';
+import { DEFAULT_LOG_VIEW, SampleLogList } from '@/components/sample/SampleLogList';
 import { useServices } from '@/contexts/ServicesContext';
+import { useDialogs } from '@/hooks/useDialogs';
 import { useProjectMenu } from '@/hooks/useProjectMenu';
 import { useQuery } from '@/hooks/useQuery';
 import { loadProjectSummary } from '@/services/projects/projects';
@@ -24,6 +27,9 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'Proj
   const { projectId } = route.params;
   const services = useServices();
   const [searchText, setSearchText] = useState('');
+  const [view, setView] = useState(DEFAULT_LOG_VIEW);
+  const isDefaultView = view.type === undefined && view.order === 'time';
+  const { showDialog } = useDialogs();
   const showProjectMenu = useProjectMenu(() => navigation.goBack());
   const query = useQuery(useCallback(() => loadProjectSummary(services, projectId), [services, projectId]));
   const openSample = useCallback(
@@ -35,8 +41,9 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'Proj
   if (!project) return <QueryFallbackScreen title="" query={query} />;
 
   function addSample(): void {
-    // A search would hide the new sample on return.
+    // A search or filter would hide the new sample on return.
     setSearchText('');
+    setView({ ...view, type: undefined });
     navigation.navigate('Capture', { projectId });
   }
 
@@ -50,18 +57,39 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'Proj
         actions={
           <IconButton
             icon="more-vert"
-            label="Project options"
+            label="Project menu"
             color={colors.textOnPrimary}
             onPress={() => showProjectMenu(project)}
           />
         }
       >
-        {project.sampleCount > 0 && <SearchField value={searchText} onChangeText={setSearchText} />}
+        {project.sampleCount > 0 && (
+          <Row>
+            <SearchField value={searchText} onChangeText={setSearchText} />
+            <IconButton
+              icon="filter-list"
+              label="Filter and sort"
+              color={isDefaultView ? colors.textOnPrimary : colors.highlight}
+              onPress={() =>
+                showDialog((close) => <LogViewDialog initialView={view} onChange={setView} onClose={close} />)
+              }
+            />
+          </Row>
+        )}
       </ScreenHeader>
+      {!isDefaultView && (
+        <StatusRow
+          icon="filter-list"
+          status={describeLogView(view)}
+          actionLabel="Reset"
+          onPress={() => setView(DEFAULT_LOG_VIEW)}
+        />
+      )}
       {project.sampleCount > 0 ? (
         <SampleLogList
           projectId={projectId}
           searchText={searchText}
+          view={view}
           onSelect={openSample}
           header={searchText === '' ? notices : null}
         />

@@ -2,6 +2,7 @@ import { useCallback, type ReactElement } from 'react';
 
 import { ActionBar } from '@/components/common/ActionBar';
 import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryFallbackScreen } from '@/components/common/QueryFallback';
 import { Screen, ScreenContent } from '@/components/common/Screen';
@@ -26,7 +27,7 @@ export function SampleDetailScreen({ navigation, route }: RootScreenProps<'Sampl
   const query = useQuery(useCallback(() => loadSampleDetail(services, sampleUuid), [services, sampleUuid]));
 
   if (!query.data) return <QueryFallbackScreen title="Sample" query={query} />;
-  const { sample, photos } = query.data;
+  const { project, sample, photos } = query.data;
 
   async function confirmDeletion(): Promise<void> {
     const contents =
@@ -72,7 +73,23 @@ export function SampleDetailScreen({ navigation, route }: RootScreenProps<'Sampl
         <SampleFieldCards detail={query.data} />
       </ScreenContent>
       <ActionBar>
-        <Button icon="edit" label="Edit" onPress={() => navigation.navigate('EditSample', { sampleUuid })} />
+        <ButtonRow>
+          {project.isDepthEnabled && (
+            <Button
+              variant="secondary"
+              icon="add"
+              label="Add sample here"
+              onPress={() =>
+                navigation.navigate('Capture', { projectId: project.id, sourceUuid: sampleUuid })
+              }
+            />
+          )}
+          <Button
+            icon="edit"
+            label="Edit"
+            onPress={() => navigation.navigate('EditSample', { sampleUuid })}
+          />
+        </ButtonRow>
       </ActionBar>
     </Screen>
   );

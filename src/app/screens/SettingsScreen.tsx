@@ -18,7 +18,11 @@ import { formatCoordinates } from '@/utils/coordinateFormat';
 
 const EXAMPLE_COORDINATES = { lat: -30.749148, lon: 121.465318 };
 
-const FORMAT_CHOICES = listChoices<CoordinateFormat>({ dd: 'Decimal degrees', dms: 'Deg, min, sec' });
+const FORMAT_CHOICES = listChoices<CoordinateFormat>({
+  dd: 'Decimal degrees',
+  dms: 'Deg, min, sec',
+  utm: 'UTM',
+});
 const QUALITY_CHOICES = listChoices<PhotoQuality>({ high: 'High', compressed: 'Compressed' });
 
 const QUALITY_EFFECTS: Record<PhotoQuality, string> = {

@@ -27,6 +27,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** The minimum height, for a button inside a card. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +39,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  isCompact = false,
   style,
 }: ButtonProps): ReactElement {
   const palette = BUTTON_COLORS[isDisabled && variant !== 'text' ? 'disabled' : variant];
@@ -48,7 +51,7 @@ export function Button({
       disabled={isDisabled || isBusy}
       style={[
         styles.button,
-        variant !== 'text' && styles.tall,
+        variant !== 'text' && !isCompact && styles.tall,
         { backgroundColor: palette.background, borderColor: palette.border },
         style,
       ]}
@@ -64,6 +67,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

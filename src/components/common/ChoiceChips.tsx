@@ -23,7 +23,8 @@ interface ChoiceChipsProps<Value> {
   /** Hides the visible label where a heading already names the group. */
   isLabelHidden?: boolean;
   choices: Choice<Value>[];
-  value: Value;
+  /** Null leaves every chip unselected. */
+  value: Value | null;
   onChange: (value: Value) => void;
   tone?: Tone;
 }

@@ -6,20 +6,23 @@ import { FIELD_LABELS, getFieldError } from '@/services/samples/formValidation';
 import type { SampleFormStore } from '@/stores/sampleFormStore';
 import type { SampleTextField } from '@/types/sampleForm.types';
 
-interface FormTextFieldProps extends Partial<TextFieldProps> {
+export interface FormTextFieldProps extends Partial<TextFieldProps> {
   store: SampleFormStore;
   field: SampleTextField;
 }
 
-export function FormTextField({ store, field, error, ...props }: FormTextFieldProps): ReactElement {
+export function FormTextField({ store, field, ...props }: FormTextFieldProps): ReactElement {
   const text = useStore(store, ({ form }) => form.texts[field]);
-  const fieldError = useStore(store, ({ form }) => getFieldError(form, field));
+  const fieldError = useStore(
+    store,
+    ({ form, lookupErrors }) => getFieldError(form, field) ?? lookupErrors[field],
+  );
   return (
     <TextField
       label={FIELD_LABELS[field]}
       value={text}
       onChangeText={(newText) => store.setTexts({ [field]: newText })}
-      error={fieldError ?? error}
+      error={fieldError}
       {...props}
     />
   );

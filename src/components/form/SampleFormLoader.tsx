@@ -13,7 +13,7 @@ import { discardForm, getDraftId, loadDraft, resumeDraft } from '@/services/draf
 import { requireRecord } from '@/services/storage/requireRecord';
 import type { SampleForm } from '@/types/sampleForm.types';
 
-import { SampleFormView } from './SampleFormView';
+import { SampleFormSequence } from './SampleFormSequence';
 
 interface SampleFormLoaderProps {
   title: string;
@@ -45,7 +45,7 @@ export function SampleFormLoader({
 
   if (!draft || choice !== null) {
     const initialForm = draft && choice === 'resume' ? resumeDraft(draft) : newForm;
-    return <SampleFormView title={title} subtitle={subtitle} initialForm={initialForm} />;
+    return <SampleFormSequence title={title} subtitle={subtitle} initialForm={initialForm} />;
   }
 
   const applyAnswer = async (answer: 'resume' | 'discard' | null): Promise<void> => {

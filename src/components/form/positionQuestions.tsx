@@ -2,7 +2,7 @@ import { PositionComparison } from '@/components/location/PositionComparison';
 import type { Dialogs } from '@/hooks/useDialogs';
 import { decideFixToStore, type FixDecision } from '@/services/location/captureFix';
 import { convertFixToPosition } from '@/services/location/fixRules';
-import { getEnteredPosition } from '@/services/samples/formValidation';
+import { getEnteredPosition } from '@/services/samples/positionEntry';
 import { detectOutlier } from '@/services/samples/positionOutlier';
 import { listDisplacedPhotos, type SaveRequest } from '@/services/samples/saveSample';
 import type { ServiceContext } from '@/services/serviceContext';

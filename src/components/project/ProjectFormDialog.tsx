@@ -6,6 +6,7 @@ import { ConfirmActions } from '@/components/modals/ConfirmActions';
 import { Dialog } from '@/components/modals/Dialog';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSubmit } from '@/hooks/useSubmit';
+import { DEFAULT_PROJECT_OPTIONS } from '@/services/projects/projectOptions';
 import { createProject, updateProject, validateProjectInput } from '@/services/projects/projects';
 import { formatSampleId } from '@/services/samples/sampleIds';
 import type { Project } from '@/types/project.types';
@@ -72,7 +73,7 @@ export function ProjectFormDialog({ project, onClose, onCreated }: ProjectFormDi
         value={idPrefix}
         onChangeText={setIdPrefix}
         error={errors.idPrefix}
-        hint={`${project ? 'Next' : 'First'} sample: ${formatSampleId(idPrefix.trim(), project?.nextSeq ?? 1)}`}
+        hint={`${project ? 'Next' : 'First'} sample: ${formatSampleId({ ...(project ?? DEFAULT_PROJECT_OPTIONS), idPrefix: idPrefix.trim() }, project?.nextSeq ?? 1)}`}
       />
     </Dialog>
   );

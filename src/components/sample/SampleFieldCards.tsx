@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { LabelValueRow } from '@/components/common/LabelValueRow';
 import { Row } from '@/components/common/Row';
+import { formatDepthInterval } from '@/services/samples/depths';
 import type { SampleDetail } from '@/services/samples/sampleDetail';
 import { OBSERVATION_LABELS } from '@/services/samples/sampleLabels';
 import { colors } from '@/theme/colors';
@@ -56,6 +57,15 @@ export function SampleFieldCards({ detail: { sample, photos } }: { detail: Sampl
           {sample.description || 'No description'}
         </AppText>
       </SectionCard>
+      <RowsCard
+        title="Sampling"
+        rows={[
+          ['Location ID', sample.locationId],
+          ['Depth', formatDepthInterval(sample)],
+          ['Duplicate of', sample.originalSampleId],
+          ['Collected by', sample.collectedBy],
+        ]}
+      />
       <RowsCard
         title="Observations"
         rows={OBSERVATION_FIELDS.map((field) => [OBSERVATION_LABELS[field], sample[field]])}

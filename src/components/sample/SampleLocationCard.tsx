@@ -11,7 +11,7 @@ import { POSITION_SOURCE_LABELS } from '@/services/samples/sampleLabels';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import type { Sample } from '@/types/sample.types';
-import { formatAltitude, getCoordinateParts } from '@/utils/coordinateFormat';
+import { formatAltitude, formatCoordinates } from '@/utils/coordinateFormat';
 
 interface SampleLocationCardProps {
   sample: Sample;
@@ -28,9 +28,7 @@ export function SampleLocationCard({ sample, onMapPress }: SampleLocationCardPro
       </Touchable>
       <View style={styles.labels}>
         <AppText variant="heading" selectable>
-          {getCoordinateParts(sample, coordFormat)
-            .map((part) => part.text)
-            .join('\n')}
+          {formatCoordinates(sample, coordFormat, '\n')}
         </AppText>
         <AppText variant="secondary" color={colors.textMuted}>
           {sample.altitude === null ? source : `${source} · ${formatAltitude(sample.altitude)} altitude`}

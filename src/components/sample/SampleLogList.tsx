@@ -10,6 +10,8 @@ import { useQuery } from '@/hooks/useQuery';
 import { loadSampleLog, type SampleLogItem } from '@/services/samples/sampleLog';
 import { colors } from '@/theme/colors';
 import { contentColumn, spacing } from '@/theme/metrics';
+import type { SampleOrder } from '@/types/repository.types';
+import type { SampleType } from '@/types/sample.types';
 import { formatDay } from '@/utils/displayTime';
 import { formatCount } from '@/utils/text';
 
@@ -17,36 +19,50 @@ import { SampleLogRow } from './SampleLogRow';
 
 const FIRST_PAGE_SIZE = 50;
 
+export interface LogView {
+  type: SampleType | undefined;
+  order: SampleOrder;
+}
+
+export const DEFAULT_LOG_VIEW: LogView = { type: undefined, order: 'time' };
+
 interface SampleLogListProps {
   projectId: string;
   searchText: string;
+  view?: LogView;
   onSelect: (sampleUuid: string) => void;
   /** Scrolls with the log. */
   header?: ReactElement | null;
 }
 
-export function SampleLogList({ projectId, searchText, onSelect, header }: SampleLogListProps): ReactElement {
+export function SampleLogList({
+  projectId,
+  searchText,
+  view = DEFAULT_LOG_VIEW,
+  onSelect,
+  header,
+}: SampleLogListProps): ReactElement {
   const services = useServices();
   // The limit doubles at the end of the list, and starts again for each new search.
   const [page, setPage] = useState({ searchText, limit: FIRST_PAGE_SIZE });
   const limit = page.searchText === searchText ? page.limit : FIRST_PAGE_SIZE;
   const query = useQuery(
     useCallback(
-      () => loadSampleLog(services, { projectId, searchText }, limit),
-      [services, projectId, searchText, limit],
+      () => loadSampleLog(services, { projectId, searchText, ...view }, limit),
+      [services, projectId, searchText, view, limit],
     ),
   );
 
   const renderItem = useCallback(
     ({ item }: { item: SampleLogItem }) =>
       item.kind === 'sample' ? (
-        <SampleLogRow entry={item.entry} onSelect={onSelect} />
+        <SampleLogRow entry={item.entry} hasDate={view.order === 'id'} onSelect={onSelect} />
       ) : (
         <AppText role="heading" variant="label" color={colors.textMuted} style={styles.dayHeading}>
           {formatDay(item.dayStart)} · {formatCount(item.sampleCount, 'sample')}
         </AppText>
       ),
-    [onSelect],
+    [onSelect, view.order],
   );
 
   const log = query.data;
@@ -56,7 +72,11 @@ export function SampleLogList({ projectId, searchText, onSelect, header }: Sampl
       <EmptyState
         icon="search-off"
         title="No matches"
-        message="Try part of an ID, or a word from the notes."
+        message={
+          view.type
+            ? 'Only one sample type is shown. Try all types.'
+            : 'Try part of an ID, or a word from the notes.'
+        }
       />
     );
   }

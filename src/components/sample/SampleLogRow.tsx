@@ -7,11 +7,12 @@ import { Row } from '@/components/common/Row';
 import { Touchable } from '@/components/common/Touchable';
 import { useSetting } from '@/hooks/useSetting';
 import { formatAccuracy, isAccuracyLow } from '@/services/location/fixRules';
+import { formatDepthInterval } from '@/services/samples/depths';
 import { colors } from '@/theme/colors';
 import { contentColumn, spacing } from '@/theme/metrics';
 import type { SampleLogEntry } from '@/types/sample.types';
 import { formatCoordinates } from '@/utils/coordinateFormat';
-import { formatTimeOfDay } from '@/utils/displayTime';
+import { formatDay, formatTimeOfDay } from '@/utils/displayTime';
 import { formatCount } from '@/utils/text';
 
 import { SampleCover } from './SampleCover';
@@ -19,13 +20,25 @@ import { SampleTitle } from './SampleTitle';
 
 interface SampleLogRowProps {
   entry: SampleLogEntry;
+  /** Shows the day rather than the time, in a log with no day headings. */
+  hasDate: boolean;
   onSelect: (sampleUuid: string) => void;
 }
 
-export const SampleLogRow = memo(function SampleLogRow({ entry, onSelect }: SampleLogRowProps): ReactElement {
+export const SampleLogRow = memo(function SampleLogRow({
+  entry,
+  hasDate,
+  onSelect,
+}: SampleLogRowProps): ReactElement {
   const coordFormat = useSetting('coordFormat');
   const accuracyWarnM = useSetting('accuracyWarnM');
-  const summary = entry.description || entry.lithology || entry.notes;
+  const summary = [
+    entry.locationId,
+    formatDepthInterval(entry),
+    entry.description || entry.lithology || entry.notes,
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Touchable onPress={() => onSelect(entry.id)} style={styles.row}>
       <SampleCover type={entry.type} fileUri={entry.coverFileUri} />
@@ -33,7 +46,7 @@ export const SampleLogRow = memo(function SampleLogRow({ entry, onSelect }: Samp
         <Row>
           <SampleTitle sample={entry} />
           <AppText variant="secondary" color={colors.textMuted}>
-            {formatTimeOfDay(entry.capturedAt)}
+            {hasDate ? formatDay(entry.capturedAt) : formatTimeOfDay(entry.capturedAt)}
           </AppText>
         </Row>
         {summary !== '' && (

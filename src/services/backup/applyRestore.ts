@@ -82,7 +82,12 @@ function buildSeparateSteps({ device }: ServiceContext, manifest: BackupManifest
   return {
     project: { ...manifest.project, id: projectId, name, lastBackupAt: null },
     records: {
-      samples: manifest.samples.map((sample) => ({ ...sample, id: getNewId(sample.id), projectId })),
+      samples: manifest.samples.map((sample) => ({
+        ...sample,
+        id: getNewId(sample.id),
+        projectId,
+        originalUuid: sample.originalUuid && getNewId(sample.originalUuid),
+      })),
       photos: manifest.photos.map((photo) => {
         const id = getNewId(photo.id);
         return { ...photo, id, sampleId: getNewId(photo.sampleId), fileUri: getPhotoPath(id) };

@@ -1,4 +1,5 @@
 import { SAMPLE_FIELDS, formatDisplayValue } from '@/services/export/exportFields';
+import { PROGRAMME_FIELDS } from '@/services/export/optionalFields';
 import type { ExportSample } from '@/types/export.types';
 import { formatCoordinates } from '@/utils/coordinateFormat';
 
@@ -13,7 +14,10 @@ export interface FieldDifference {
 function listDisplayValues({ sample, photos }: SampleVersion): [string, string][] {
   const row: ExportSample = { ...sample, capturedOn: '', photos: [] };
   return [
-    ...SAMPLE_FIELDS.map((field): [string, string] => [field.label, formatDisplayValue(field, row)]),
+    ...[...SAMPLE_FIELDS, ...PROGRAMME_FIELDS].map((field): [string, string] => [
+      field.label,
+      formatDisplayValue(field, row),
+    ]),
     ...photos.flatMap((photo, index): [string, string][] => [
       [`Photo ${index + 1} caption`, photo.caption ?? ''],
       [`Photo ${index + 1} position`, formatCoordinates(photo, 'dd')],

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { MAX_DIGIT_COUNT } from '@/services/projects/projectOptions';
 import { getPhotoPath } from '@/services/storage/storagePaths';
-import { POSITION_SOURCES, SAMPLE_TYPES } from '@/types/sample.types';
+import { DEPTH_UNITS, POSITION_SOURCES, QC_ROLES, SAMPLE_TYPES } from '@/types/sample.types';
 import { normalizeKey } from '@/utils/text';
 
 import { BackupRefusedError } from './backupErrors';
@@ -28,6 +29,11 @@ const manifestSchema: z.ZodType<BackupManifest> = z.object({
     site: optionalText,
     idPrefix: z.string(),
     nextSeq: z.int().nonnegative(),
+    seqDigitCount: z.int().min(1).max(MAX_DIGIT_COUNT),
+    collectedBy: optionalText,
+    isDepthEnabled: z.boolean(),
+    depthUnit: z.enum(DEPTH_UNITS),
+    isQcEnabled: z.boolean(),
     createdAt: time,
     updatedAt: time,
   }),
@@ -50,6 +56,14 @@ const manifestSchema: z.ZodType<BackupManifest> = z.object({
       condition: optionalText,
       notes: z.string(),
       placeName: optionalText,
+      collectedBy: optionalText,
+      locationId: optionalText,
+      depthFrom: z.number().nullable(),
+      depthTo: z.number().nullable(),
+      depthUnit: z.enum(DEPTH_UNITS).nullable(),
+      qcRole: z.enum(QC_ROLES),
+      originalUuid: id.nullable(),
+      originalSampleId: optionalText,
       createdAt: time,
       updatedAt: time,
     }),

@@ -4,7 +4,7 @@ import type { ServiceContext } from '@/services/serviceContext';
 import type { ExportSample, ExportTask } from '@/types/export.types';
 
 import { normalizeText } from './escaping';
-import { SAMPLE_FIELDS, getScalarValue } from './exportFields';
+import { getScalarValue } from './exportFields';
 import { mapSampleBatches } from './sampleBatches';
 
 type CsvRow = (string | number | null)[];
@@ -15,8 +15,8 @@ const ROW_TERMINATOR = '\r\n';
 // papaparse prefixes matching strings with "'" and never tests numbers. Some spreadsheets skip leading whitespace.
 const FORMULA_PREFIX = /^\s*[=+\-@]/;
 
-function buildRow(sample: ExportSample): CsvRow {
-  return SAMPLE_FIELDS.map((field) => {
+function buildRow(sample: ExportSample, fields: ExportTask['fields']): CsvRow {
+  return fields.map((field) => {
     const value = getScalarValue(field, sample);
     return typeof value === 'string' ? normalizeText(value) : value;
   });
@@ -32,8 +32,10 @@ export async function writeCsv({ fileStorage }: ServiceContext, task: ExportTask
     }) + ROW_TERMINATOR;
 
   await writeToFile(fileStorage, task.outputPath, async (writer) => {
-    const header = SAMPLE_FIELDS.map((field) => field.columnName);
+    const header = task.fields.map((field) => field.columnName);
     await writer.write(encodeUtf8(BYTE_ORDER_MARK + formatRows([header])));
-    await mapSampleBatches(task, (batch) => writer.write(encodeUtf8(formatRows(batch.map(buildRow)))));
+    await mapSampleBatches(task, (batch) =>
+      writer.write(encodeUtf8(formatRows(batch.map((sample) => buildRow(sample, task.fields))))),
+    );
   });
 }

@@ -4,29 +4,10 @@ import {
   SAMPLE_TYPE_LABELS,
 } from '@/services/samples/sampleLabels';
 import type { ExportPhoto, ExportSample } from '@/types/export.types';
+import type { ExportField, FieldKind, FieldValue, ZonedTime } from '@/types/exportField.types';
 import { OBSERVATION_FIELDS } from '@/types/sample.types';
 import { formatDecimalDegrees } from '@/utils/coordinateFormat';
 import { formatUtcOffset, toWallClockDate } from '@/utils/localTime';
-
-export interface ZonedTime {
-  isoTime: string;
-  offsetMinutes: number;
-}
-
-export type FieldKind = 'text' | 'degrees' | 'metres' | 'count' | 'time';
-export type FieldValue = string | number | ZonedTime | null;
-
-export interface ExportField<Row> {
-  /** The name in a spreadsheet header or a GIS attribute table. */
-  columnName: string;
-  /** The name that people read, in a balloon or a report. */
-  label: string;
-  kind: FieldKind;
-  /** Null when the row has no value. */
-  getValue(row: Row): FieldValue;
-  /** Replaces the value where people read it. */
-  getDisplayText?(row: Row): string;
-}
 
 export interface PhotoRow {
   sampleId: string;
@@ -41,7 +22,7 @@ export function roundMetres(metres: number | null): number | null {
   return metres === null ? null : Math.round(metres * 10) / 10;
 }
 
-function defineField<Row>(
+export function defineField<Row>(
   columnName: string,
   label: string,
   kind: FieldKind,

@@ -1,5 +1,6 @@
 import { JobCancelledError, runKeepingAwake, throwIfCancelled } from '@/services/jobs';
 import type { ServiceContext } from '@/services/serviceContext';
+import { loadSettings } from '@/services/settings/settingsService';
 import { detectFullStorage, requireFreeSpace } from '@/services/storage/storageErrors';
 import type {
   ExportFile,
@@ -24,6 +25,7 @@ import {
 import { REFUSAL_MESSAGES, isDateInRange, loadExportData, planExport } from './exportPlan';
 import { EXPORT_WRITERS } from './exportWriters';
 import { buildExportFileName } from './fileNames';
+import { selectSampleFields } from './optionalFields';
 
 async function buildFile(
   context: ServiceContext,
@@ -38,6 +40,7 @@ async function buildFile(
   await EXPORT_WRITERS[job.format](context, {
     project,
     samples,
+    fields: selectSampleFields(samples, (await loadSettings(context)).coordFormat),
     embeddedPhotos: groupByKey(existingPhotos, (photo) => photo.sampleId),
     outputPath,
     onProgress(progress) {

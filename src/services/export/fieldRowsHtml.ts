@@ -1,7 +1,8 @@
 import type { ExportSample } from '@/types/export.types';
+import type { ExportField } from '@/types/exportField.types';
 
 import { escapeHtml } from './escaping';
-import { formatDisplayValue, type ExportField } from './exportFields';
+import { formatDisplayValue } from './exportFields';
 
 /** One label and value table row for each of `fields` that has a value. */
 export function renderFieldRows(fields: readonly ExportField<ExportSample>[], sample: ExportSample): string {

@@ -1,9 +1,10 @@
 import { concatBytes, encodeUtf8 } from '@/services/archive/bytes';
 import { yieldToEventLoop } from '@/services/archive/eventLoop';
 import type { ExportPhoto, ExportSample, ExportTask } from '@/types/export.types';
+import type { FieldValue } from '@/types/exportField.types';
 
 import { escapeHtml, escapeXml } from './escaping';
-import { SAMPLE_FIELDS, formatDataValue, roundDegrees, roundMetres, type FieldValue } from './exportFields';
+import { formatDataValue, roundDegrees, roundMetres } from './exportFields';
 import { renderFieldRows } from './fieldRowsHtml';
 import { BALLOON_WIDTH_PX, renderKmlStyles } from './kmlStyles';
 import { mapSampleBatches } from './sampleBatches';
@@ -22,12 +23,16 @@ ${renderKmlStyles()}
 `;
 }
 
-function renderBalloon(sample: ExportSample, photos: readonly ExportPhoto[]): string {
+function renderBalloon(
+  sample: ExportSample,
+  photos: readonly ExportPhoto[],
+  fields: ExportTask['fields'],
+): string {
   const images = photos.map((photo) => {
     const caption = photo.caption ? `<br/>${escapeHtml(photo.caption)}` : '';
     return `<p><img src="${getPhotoEntryName(photo)}" width="${BALLOON_WIDTH_PX}"/>${caption}</p>`;
   });
-  const rows = renderFieldRows(SAMPLE_FIELDS, sample);
+  const rows = renderFieldRows(fields, sample);
   return `<table width="${BALLOON_WIDTH_PX}" cellpadding="4">${rows}</table>${images.join('')}`;
 }
 
@@ -37,23 +42,31 @@ function renderAttribute(name: string, value: FieldValue): string {
   return `<Data name="${name}"><value>${escapeXml(formatDataValue(value))}</value></Data>`;
 }
 
-function renderAttributes(sample: ExportSample, photos: readonly ExportPhoto[]): string {
-  const attributes = SAMPLE_FIELDS.map((field) => renderAttribute(field.columnName, field.getValue(sample)));
+function renderAttributes(
+  sample: ExportSample,
+  photos: readonly ExportPhoto[],
+  fields: ExportTask['fields'],
+): string {
+  const attributes = fields.map((field) => renderAttribute(field.columnName, field.getValue(sample)));
   const photoFiles = photos.map(getPhotoEntryName).join(';');
   return attributes.join('') + renderAttribute('PhotoFiles', photoFiles || null);
 }
 
-function renderPlacemark(sample: ExportSample, photos: readonly ExportPhoto[]): string {
+function renderPlacemark(
+  sample: ExportSample,
+  photos: readonly ExportPhoto[],
+  fields: ExportTask['fields'],
+): string {
   const coordinates = [roundDegrees(sample.lon), roundDegrees(sample.lat), roundMetres(sample.altitude)];
   const captureTime = formatDataValue({
     isoTime: sample.capturedAt,
     offsetMinutes: sample.capturedAtOffsetMinutes,
   });
   return `<Placemark><name>${escapeXml(sample.sampleId)}</name>
-<description><![CDATA[${renderBalloon(sample, photos)}]]></description>
+<description><![CDATA[${renderBalloon(sample, photos, fields)}]]></description>
 <TimeStamp><when>${captureTime}</when></TimeStamp>
 <styleUrl>#${sample.type}</styleUrl>
-<ExtendedData>${renderAttributes(sample, photos)}</ExtendedData>
+<ExtendedData>${renderAttributes(sample, photos, fields)}</ExtendedData>
 <Point><coordinates>${coordinates.filter((value) => value !== null).join(',')}</coordinates></Point>
 </Placemark>
 `;
@@ -63,7 +76,9 @@ function renderPlacemark(sample: ExportSample, photos: readonly ExportPhoto[]): 
 export async function buildKmlDocument(task: ExportTask): Promise<Uint8Array> {
   const placemarks = await mapSampleBatches(task, (batch) =>
     encodeUtf8(
-      batch.map((sample) => renderPlacemark(sample, task.embeddedPhotos.get(sample.id) ?? [])).join(''),
+      batch
+        .map((sample) => renderPlacemark(sample, task.embeddedPhotos.get(sample.id) ?? [], task.fields))
+        .join(''),
     ),
   );
   // The copy is about 20 MB for 10,000 samples, so it starts a new time slice.

@@ -5,16 +5,17 @@ import type { PdfPageLayout } from '@/types/platform.types';
 
 import { escapeXml } from './escaping';
 import { renderCover, renderOverviewRow } from './pdfCover';
-import { renderSampleSection, type ReportPart } from './pdfSampleSection';
+import { renderSampleSection, selectShortFields, type ReportPart } from './pdfSampleSection';
 import { buildReportStyles } from './pdfStyles';
 import { mapSampleBatches } from './sampleBatches';
 
 /** The document without its image data, so that the text can be measured before the images are sized. */
 export async function buildReportParts(task: ExportTask, pageLayout: PdfPageLayout): Promise<ReportPart[]> {
+  const shortFields = selectShortFields(task.fields);
   const batches = await mapSampleBatches(task, (batch) => ({
     overviewRows: batch.map(renderOverviewRow).join(''),
     sectionParts: batch.flatMap((sample) =>
-      renderSampleSection(sample, task.embeddedPhotos.get(sample.id) ?? []),
+      renderSampleSection(sample, task.embeddedPhotos.get(sample.id) ?? [], shortFields),
     ),
   }));
   return [

@@ -1,10 +1,11 @@
 import { SAMPLE_TYPE_LABELS } from '@/services/samples/sampleLabels';
-import type { ExportPhoto, ExportSample } from '@/types/export.types';
+import type { ExportPhoto, ExportSample, ExportTask } from '@/types/export.types';
+import type { ExportField } from '@/types/exportField.types';
 import { splitIntoChunks } from '@/utils/arrays';
 import { formatDecimalDegrees, formatDms } from '@/utils/coordinateFormat';
 
 import { escapeHtml, normalizeText } from './escaping';
-import { SAMPLE_FIELDS, formatDisplayValue, type ExportField } from './exportFields';
+import { SAMPLE_FIELDS, formatDisplayValue } from './exportFields';
 import { renderFieldRows } from './fieldRowsHtml';
 
 const PHOTOS_PER_ROW = 4;
@@ -36,9 +37,12 @@ function collapseBlankLines(field: ExportField<ExportSample>): ExportField<Expor
 const PROSE_FIELDS = SAMPLE_FIELDS.filter((field) => PROSE_COLUMNS.includes(field.columnName)).map(
   collapseBlankLines,
 );
-const SHORT_FIELDS = SAMPLE_FIELDS.filter(
-  (field) => ![...OMITTED_COLUMNS, ...PROSE_COLUMNS].includes(field.columnName),
-).map(appendDms);
+/** The fields of a section's two-column table. */
+export function selectShortFields(fields: ExportTask['fields']): ExportTask['fields'] {
+  return fields
+    .filter((field) => ![...OMITTED_COLUMNS, ...PROSE_COLUMNS].includes(field.columnName))
+    .map(appendDms);
+}
 
 function renderImageCell(photo: ExportPhoto): ReportPart[] {
   return ['<td><div class="frame"><img src="data:image/jpeg;base64,', photo, '"/></div></td>'];
@@ -64,12 +68,16 @@ function renderPhotoRow(photos: ExportPhoto[]): ReportPart[] {
   ];
 }
 
-export function renderSampleSection(sample: ExportSample, photos: readonly ExportPhoto[]): ReportPart[] {
+export function renderSampleSection(
+  sample: ExportSample,
+  photos: readonly ExportPhoto[],
+  shortFields: ExportTask['fields'],
+): ReportPart[] {
   const typeTag = `<span class="tag type-${sample.type}">${SAMPLE_TYPE_LABELS[sample.type]}</span>`;
   return [
     `<section class="sample"><div class="sample-head">
 <h3><bdi>${escapeHtml(sample.sampleId)}</bdi>${typeTag}</h3>
-<table class="fields two-column">${renderFieldRows(SHORT_FIELDS, sample)}</table></div>
+<table class="fields two-column">${renderFieldRows(shortFields, sample)}</table></div>
 <table class="fields prose">${renderFieldRows(PROSE_FIELDS, sample)}</table>`,
     ...splitIntoChunks(photos, PHOTOS_PER_ROW).flatMap(renderPhotoRow),
     '</section>',

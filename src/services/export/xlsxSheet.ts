@@ -1,13 +1,20 @@
 import type { Alignment, Style, Workbook, Worksheet } from 'exceljs';
 
 import { colors } from '@/theme/colors';
+import type { ExportField, FieldKind } from '@/types/exportField.types';
 import { formatUtcOffset, toWallClockDate } from '@/utils/localTime';
 
 import { escapeCellText } from './escaping';
-import type { ExportField, FieldKind } from './exportFields';
 
 // Widths are in characters. A number or date wider than its column shows as "####".
-const DEFAULT_WIDTHS: Record<FieldKind, number> = { text: 16, degrees: 13, metres: 11, count: 10, time: 26 };
+const DEFAULT_WIDTHS: Record<FieldKind, number> = {
+  text: 16,
+  degrees: 13,
+  metres: 11,
+  number: 11,
+  count: 10,
+  time: 26,
+};
 const WIDTHS_BY_COLUMN_NAME: Partial<Record<string, number>> = {
   Type: 11,
   Source: 11,
@@ -30,6 +37,7 @@ const NUMBER_FORMATS: Record<FieldKind, string> = {
   text: 'General',
   degrees: '0.000000',
   metres: '0.0',
+  number: '0.00#',
   count: '0',
   time: 'yyyy-mm-dd hh:mm',
 };
@@ -39,6 +47,7 @@ const ALIGNMENTS: Record<FieldKind, Partial<Alignment>> = {
   text: { horizontal: 'left', indent: 1, wrapText: true },
   degrees: { horizontal: 'right' },
   metres: { horizontal: 'right' },
+  number: { horizontal: 'right' },
   count: { horizontal: 'right' },
   time: { horizontal: 'left', indent: 1 },
 };

@@ -5,7 +5,7 @@ import { writeBytes } from '@/services/archive/fileOutput';
 import type { ServiceContext } from '@/services/serviceContext';
 import type { ExportTask } from '@/types/export.types';
 
-import { PHOTO_FIELDS, SAMPLE_FIELDS } from './exportFields';
+import { PHOTO_FIELDS } from './exportFields';
 import { mapSampleBatches } from './sampleBatches';
 import { addSheet } from './xlsxSheet';
 
@@ -21,7 +21,7 @@ async function buildWorkbook(task: ExportTask): Promise<Workbook> {
   workbook.views = [
     { x: 0, y: 0, width: 28_000, height: 16_000, firstSheet: 0, activeTab: 0, visibility: 'visible' },
   ];
-  const appendSamples = addSheet(workbook, 'Samples', SAMPLE_FIELDS);
+  const appendSamples = addSheet(workbook, 'Samples', task.fields);
   const appendPhotos = addSheet(workbook, 'Photos', PHOTO_FIELDS);
 
   await mapSampleBatches(task, (batch) => {

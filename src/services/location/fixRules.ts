@@ -37,7 +37,7 @@ async function getSeaLevelAltitude(reading: PositionReading): Promise<number | n
   return ellipsoidToEgm96(reading.lat, reading.lon, altitudeM);
 }
 
-function roundToDecimetre(metres: number): number {
+export function roundToDecimetre(metres: number): number {
   return Number(metres.toFixed(1));
 }
 

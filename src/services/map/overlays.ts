@@ -54,7 +54,7 @@ function toPinFeature(point: SamplePoint): Feature {
   return toPointFeature(point, {
     radius: PIN_RADIUS,
     color: sampleTypeColors[point.type],
-    strokeColor: colors.surface,
+    strokeColor: point.qcRole === 'primary' ? colors.surface : colors.highlight,
   });
 }
 

@@ -18,6 +18,10 @@ export interface PinLabel extends ViewSize {
   offset: ScreenPoint;
 }
 
+export function getPinName({ sampleId, qcRole }: SamplePoint): string {
+  return qcRole === 'primary' ? sampleId : `${sampleId} (${qcRole})`;
+}
+
 interface LabelOptions {
   fontSize: number;
   areNamesVisible: boolean;
@@ -35,7 +39,7 @@ export function buildPinLabels(
     .map((group) => {
       const point = projectToScreen(viewport, group);
       const priority = group.id === selectedId ? -1 : measureScreenDistance(point, viewCenter);
-      return { group, point, priority, text: group.members[0].sampleId };
+      return { group, point, priority, text: getPinName(group.members[0]) };
     })
     .filter(({ point }) => isInsideView(point, viewport))
     .sort((first, second) => first.priority - second.priority);

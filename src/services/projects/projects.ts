@@ -9,6 +9,8 @@ import type { FieldErrors } from '@/types/validation.types';
 import { UserFacingError, logError } from '@/utils/errors';
 import { cleanOptionalText, cleanText, normalizeKey } from '@/utils/text';
 
+import { DEFAULT_PROJECT_OPTIONS } from './projectOptions';
+
 const MAX_PLOT_POINT_COUNT = 120;
 
 /** As typed. */
@@ -42,6 +44,7 @@ export async function createProject(context: ServiceContext, input: ProjectInput
     ...parseProjectInput(input),
     nextSeq: 1,
     lastBackupAt: null,
+    ...DEFAULT_PROJECT_OPTIONS,
     createdAt: now,
     updatedAt: now,
   };
@@ -49,14 +52,22 @@ export async function createProject(context: ServiceContext, input: ProjectInput
   return project;
 }
 
-export function updateProject(
+export async function updateProject(
   context: ServiceContext,
   projectId: string,
   input: ProjectInput,
 ): Promise<Project> {
+  return changeProject(context, projectId, parseProjectInput(input));
+}
+
+export function changeProject(
+  context: ServiceContext,
+  projectId: string,
+  changes: Partial<Project>,
+): Promise<Project> {
   return context.runExclusive(async () => {
     const storedProject = await requireRecord(context, 'projects', projectId);
-    const project = { ...storedProject, ...parseProjectInput(input), updatedAt: new Date().toISOString() };
+    const project = { ...storedProject, ...changes, updatedAt: new Date().toISOString() };
     await context.commitChanges({ save: { projects: [project] } });
     return project;
   });

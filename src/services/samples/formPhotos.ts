@@ -1,6 +1,6 @@
 import type { FormPhoto, SampleForm } from '@/types/sampleForm.types';
 
-import { getEnteredPosition } from './formValidation';
+import { getEnteredPosition } from './positionEntry';
 
 /** In Edit, a photo without a geotag takes the sample's position now; in Capture it waits for Save. */
 export function addPhotoToForm(form: SampleForm, photo: FormPhoto): SampleForm {

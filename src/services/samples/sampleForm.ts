@@ -1,90 +1,90 @@
 import type { ServiceContext } from '@/services/serviceContext';
+import { loadSettings } from '@/services/settings/settingsService';
 import { requireRecord } from '@/services/storage/requireRecord';
 import type { Photo } from '@/types/photo.types';
-import type { SamplePosition } from '@/types/sample.types';
+import type { Project } from '@/types/project.types';
 import type { FormPhoto, SampleForm, SampleTextField } from '@/types/sampleForm.types';
-import { formatDecimalDegrees } from '@/utils/coordinateFormat';
+import { convertToUtm } from '@/utils/utm';
 
+import { SAMPLE_TEXT_FIELDS } from './formValidation';
+import { fixPosition } from './positionEntry';
 import { suggestSampleId } from './sampleIds';
 
-const EMPTY_TEXTS: Record<SampleTextField, string> = {
-  sampleId: '',
-  description: '',
-  lithology: '',
-  colour: '',
-  moisture: '',
-  condition: '',
-  notes: '',
-  lat: '',
-  lon: '',
-};
-
-const UNTOUCHED_STATE = {
-  initialFix: null,
-  firstInput: null,
-  importedPhotoPaths: [],
-  removedPhotoIds: [],
-  isPickerOpen: false,
-  isResumed: false,
-} satisfies Partial<SampleForm>;
-
-export function getSamplePosition({
-  lat,
-  lon,
-  altitude,
-  accuracyM,
-  positionSource,
-}: SamplePosition): SamplePosition {
-  return { lat, lon, altitude, accuracyM, positionSource };
-}
-
-/** What the manual fields hold for `position` until the user changes them. */
-export function getCoordinateTexts(position: SamplePosition): Pick<SampleForm['texts'], 'lat' | 'lon'> {
-  return { lat: formatDecimalDegrees(position.lat), lon: formatDecimalDegrees(position.lon) };
+/** Every text field, filled from `values` where it has one. */
+function buildTexts(values: Partial<Record<SampleTextField, string | number | null>>): SampleForm['texts'] {
+  return Object.fromEntries(
+    SAMPLE_TEXT_FIELDS.map((field) => [field, String(values[field] ?? '')]),
+  ) as SampleForm['texts'];
 }
 
 function convertToFormPhoto({ sampleId, sortIndex, lat, lon, caption, ...fields }: Photo): FormPhoto {
   return { ...fields, coordinates: { lat, lon }, caption: caption ?? '' };
 }
 
-export async function createCaptureForm(context: ServiceContext, projectId: string): Promise<SampleForm> {
-  const suggestion = await suggestSampleId(context, await requireRecord(context, 'projects', projectId));
+async function createEmptyForm(context: ServiceContext, project: Project): Promise<SampleForm> {
+  const { coordFormat } = await loadSettings(context);
   return {
     mode: 'capture',
     sampleUuid: context.device.generateUuid(),
-    projectId,
-    suggestion,
-    texts: { ...EMPTY_TEXTS, sampleId: suggestion.sampleId },
+    projectId: project.id,
+    suggestion: null,
+    texts: buildTexts({}),
     type: 'soil',
+    qcRole: 'primary',
+    depthUnit: project.depthUnit,
+    storedOriginal: null,
+    sections: {
+      hasDepth: project.isDepthEnabled,
+      hasQc: project.isQcEnabled,
+      hasCollector: project.collectedBy !== null,
+    },
     isManual: false,
+    entryFormat: coordFormat === 'utm' ? 'utm' : 'degrees',
+    hemisphere: null,
     fixedPosition: null,
+    copiedFromSampleId: null,
+    initialFix: null,
+    firstInput: null,
     photos: [],
-    ...UNTOUCHED_STATE,
+    importedPhotoPaths: [],
+    removedPhotoIds: [],
+    isPickerOpen: false,
+    isResumed: false,
   };
+}
+
+export async function createCaptureForm(context: ServiceContext, projectId: string): Promise<SampleForm> {
+  const project = await requireRecord(context, 'projects', projectId);
+  const suggestion = await suggestSampleId(context, project);
+  const texts = buildTexts({ sampleId: suggestion.sampleId, collectedBy: project.collectedBy });
+  return { ...(await createEmptyForm(context, project)), suggestion, texts };
 }
 
 export async function createEditForm(context: ServiceContext, sampleUuid: string): Promise<SampleForm> {
   const sample = await requireRecord(context, 'samples', sampleUuid);
   const photos = await context.repository.listSamplePhotos(sampleUuid);
-  return {
+  const emptyForm = await createEmptyForm(
+    context,
+    await requireRecord(context, 'projects', sample.projectId),
+  );
+  const { hasDepth, hasQc, hasCollector } = emptyForm.sections;
+  const form: SampleForm = {
+    ...emptyForm,
     mode: 'edit',
     sampleUuid,
-    projectId: sample.projectId,
-    suggestion: null,
-    texts: {
-      sampleId: sample.sampleId,
-      description: sample.description,
-      lithology: sample.lithology ?? '',
-      colour: sample.colour ?? '',
-      moisture: sample.moisture ?? '',
-      condition: sample.condition ?? '',
-      notes: sample.notes,
-      ...getCoordinateTexts(sample),
-    },
+    texts: buildTexts(sample),
     type: sample.type,
+    qcRole: sample.qcRole,
+    depthUnit: sample.depthUnit ?? emptyForm.depthUnit,
+    storedOriginal: { originalUuid: sample.originalUuid, originalSampleId: sample.originalSampleId },
+    sections: {
+      hasDepth: hasDepth || sample.locationId !== null || sample.depthUnit !== null,
+      hasQc: hasQc || sample.qcRole !== 'primary',
+      hasCollector: hasCollector || sample.collectedBy !== null,
+    },
     isManual: sample.positionSource === 'manual',
-    fixedPosition: getSamplePosition(sample),
+    entryFormat: convertToUtm(sample) ? emptyForm.entryFormat : 'degrees',
     photos: photos.map(convertToFormPhoto),
-    ...UNTOUCHED_STATE,
   };
+  return fixPosition(form, sample);
 }

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { ServiceContext } from '@/services/serviceContext';
-import type { SampleFilter } from '@/types/repository.types';
+import type { SampleFilter, SampleLogQuery } from '@/types/repository.types';
 import type { SampleLogEntry } from '@/types/sample.types';
 import { groupByKey } from '@/utils/arrays';
 
@@ -15,19 +15,24 @@ export interface SampleLog {
   hasMore: boolean;
 }
 
+function toSampleItem(entry: SampleLogEntry): SampleLogItem {
+  return { kind: 'sample', key: entry.id, entry };
+}
+
 function countSamplesOfDay(context: ServiceContext, filter: SampleFilter, dayStart: string): Promise<number> {
   const nextDayStart = addDays(new Date(dayStart), 1).toISOString();
   return context.repository.countSamples({ ...filter, capturedBetween: [dayStart, nextDayStart] });
 }
 
-/** The newest `limit` samples that match `filter`, under a heading for each day in the device's zone. */
+/** The first `limit` samples that match `filter`. In time order they have a heading for each day in the device's zone. */
 export async function loadSampleLog(
   context: ServiceContext,
-  filter: SampleFilter,
+  filter: SampleLogQuery,
   limit: number,
 ): Promise<SampleLog> {
   const entries = await context.repository.listSampleLog({ ...filter, limit: limit + 1 });
   const hasMore = entries.length > limit;
+  if (filter.order === 'id') return { items: entries.slice(0, limit).map(toSampleItem), hasMore };
   const days = [
     ...groupByKey(entries.slice(0, limit), (entry) => startOfDay(entry.capturedAt).toISOString()),
   ];
@@ -37,7 +42,7 @@ export async function loadSampleLog(
     const isCutOff = hasMore && dayIndex === days.length - 1;
     const sampleCount = isCutOff ? await countSamplesOfDay(context, filter, dayStart) : dayEntries.length;
     items.push({ kind: 'day', key: dayStart, dayStart, sampleCount });
-    for (const entry of dayEntries) items.push({ kind: 'sample', key: entry.id, entry });
+    for (const entry of dayEntries) items.push(toSampleItem(entry));
   }
   return { items, hasMore };
 }

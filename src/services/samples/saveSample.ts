@@ -4,7 +4,7 @@ import type { ServiceContext } from '@/services/serviceContext';
 import { requireRecord } from '@/services/storage/requireRecord';
 import type { Photo } from '@/types/photo.types';
 import type { Project } from '@/types/project.types';
-import type { Sample, SamplePosition } from '@/types/sample.types';
+import type { OriginalLink, Sample, SamplePosition } from '@/types/sample.types';
 import type { FormPhoto, SampleForm } from '@/types/sampleForm.types';
 import { UserFacingError } from '@/utils/errors';
 import { areCoordinatesEqual } from '@/utils/geometry';
@@ -12,7 +12,9 @@ import { getDeviceOffsetMinutes } from '@/utils/localTime';
 import { cleanOptionalText, cleanText } from '@/utils/text';
 
 import { findInvalidField, getFieldError } from './formValidation';
-import { getSamplePosition } from './sampleForm';
+import { getSamplePosition } from './positionEntry';
+import { parseProgrammeFields } from './programmeFields';
+import { relabelDuplicates, resolveOriginal } from './qcLinks';
 import { DuplicateSampleIdError, isSampleIdUsed } from './sampleIds';
 
 export interface SaveRequest {
@@ -30,7 +32,12 @@ export function listDisplacedPhotos(form: SampleForm, position: SamplePosition):
   );
 }
 
-function buildSample({ form, position }: SaveRequest, storedSample: Sample | null, now: Date): Sample {
+function buildSample(
+  { form, position }: SaveRequest,
+  storedSample: Sample | null,
+  original: OriginalLink,
+  now: Date,
+): Sample {
   const { texts, firstInput } = form;
   const isMoved = storedSample === null || !areCoordinatesEqual(storedSample, position);
   return {
@@ -49,6 +56,8 @@ function buildSample({ form, position }: SaveRequest, storedSample: Sample | nul
     condition: cleanOptionalText(texts.condition),
     notes: cleanText(texts.notes),
     placeName: isMoved ? null : storedSample.placeName,
+    ...parseProgrammeFields(form),
+    ...original,
     createdAt: storedSample?.createdAt ?? now.toISOString(),
     updatedAt: now.toISOString(),
   };
@@ -78,7 +87,9 @@ export function saveSample(context: ServiceContext, request: SaveRequest): Promi
 
     const project = await requireRecord(context, 'projects', form.projectId);
     const storedSample = await context.repository.getRecord('samples', form.sampleUuid);
-    const sample = buildSample(request, storedSample, new Date());
+    const original = await resolveOriginal(context, form);
+    if (original.error !== undefined) throw new UserFacingError(original.error);
+    const sample = buildSample(request, storedSample, original.value, new Date());
     if (await isSampleIdUsed(context, { ...form, sampleId: sample.sampleId }))
       throw new DuplicateSampleIdError();
 
@@ -90,7 +101,11 @@ export function saveSample(context: ServiceContext, request: SaveRequest): Promi
 
     await context.commitChanges({
       remove: { photos: removedPhotos.map((photo) => photo.id), drafts: [getDraftId(form)] },
-      save: { projects: [{ ...project, nextSeq, updatedAt: sample.updatedAt }], samples: [sample], photos },
+      save: {
+        projects: [{ ...project, nextSeq, updatedAt: sample.updatedAt }],
+        samples: [sample, ...(await relabelDuplicates(context, storedSample, sample))],
+        photos,
+      },
     });
     await deletePhotoFiles(context, [
       ...removedPhotos.map((photo) => photo.fileUri),

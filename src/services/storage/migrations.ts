@@ -12,7 +12,12 @@ const SCHEMA_VERSION_1 = `
     nextSeq INTEGER NOT NULL,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
-    lastBackupAt TEXT
+    lastBackupAt TEXT,
+    seqDigitCount INTEGER NOT NULL,
+    collectedBy TEXT,
+    isDepthEnabled INTEGER NOT NULL,
+    depthUnit TEXT NOT NULL,
+    isQcEnabled INTEGER NOT NULL
   );
 
   CREATE TABLE samples (
@@ -36,12 +41,24 @@ const SCHEMA_VERSION_1 = `
     placeName TEXT,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
+    collectedBy TEXT,
+    locationId TEXT,
+    depthFrom REAL,
+    depthTo REAL,
+    depthUnit TEXT,
+    qcRole TEXT NOT NULL,
+    originalUuid TEXT,
+    originalSampleId TEXT,
     sampleIdKey TEXT NOT NULL,
+    sortKey TEXT NOT NULL,
+    locationKey TEXT,
     searchKey TEXT NOT NULL
   );
   CREATE UNIQUE INDEX samplesBySampleId ON samples (projectId, sampleIdKey);
   CREATE INDEX samplesByCaptureTime ON samples (projectId, capturedAt, id, capturedAtOffsetMinutes);
   CREATE INDEX samplesByUpdateTime ON samples (projectId, updatedAt);
+  CREATE INDEX samplesByNaturalOrder ON samples (projectId, sortKey, id);
+  CREATE INDEX samplesByLocation ON samples (projectId, locationKey, capturedAt, id) WHERE locationKey IS NOT NULL;
 
   CREATE TABLE photos (
     id TEXT PRIMARY KEY NOT NULL,

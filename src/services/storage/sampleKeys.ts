@@ -8,9 +8,15 @@ const SEARCHED_FIELDS = [
   ...OBSERVATION_FIELDS,
   'notes',
   'placeName',
+  'collectedBy',
+  'locationId',
+  'depthFrom',
+  'depthTo',
+  'originalSampleId',
 ] as const;
 
 /** The text that a search runs against. Fields are on separate lines, so that no match spans two. */
 export function buildSearchKey(sample: Sample): string {
-  return normalizeKey(SEARCHED_FIELDS.map((field) => sample[field] ?? '').join('\n'));
+  const qcRole = sample.qcRole === 'primary' ? '' : sample.qcRole;
+  return normalizeKey([...SEARCHED_FIELDS.map((field) => sample[field] ?? ''), qcRole].join('\n'));
 }

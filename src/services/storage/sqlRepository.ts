@@ -34,10 +34,16 @@ const CAPTURE_DAY_TOTALS_QUERY = `
   FROM samples LEFT JOIN photos ON photos.sampleId = samples.id
   WHERE projectId = ? GROUP BY capturedOn ORDER BY capturedOn`;
 
+const ORDER_CLAUSES = { time: 'capturedAt DESC, id DESC', id: 'sortKey, id' };
+const NO_LIMIT = -1;
+
 function buildSampleCondition(filter: SampleFilter): { condition: string; parameters: SqlValue[] } {
   const terms: [string, ...SqlValue[]][] = [['projectId = ?', filter.projectId]];
   // instr has no wildcards, so "%" and "_" match literally.
   if (filter.searchText) terms.push(['instr(searchKey, ?) > 0', normalizeKey(filter.searchText)]);
+  if (filter.type) terms.push(['type = ?', filter.type]);
+  if (filter.locationId) terms.push(['locationKey = ?', normalizeKey(filter.locationId)]);
+  if (filter.originalUuid) terms.push(['originalUuid = ?', filter.originalUuid]);
   if (filter.capturedBetween) terms.push(['capturedAt >= ? AND capturedAt < ?', ...filter.capturedBetween]);
   return {
     condition: terms.map(([sql]) => sql).join(' AND '),
@@ -118,7 +124,7 @@ export function createSqlRepository(
       selectRecords('samples', 'WHERE projectId = ? ORDER BY capturedAt, id', [projectId]),
 
     listSamplePoints(projectId, limit) {
-      const sql = 'SELECT id, sampleId, type, lat, lon FROM samples WHERE projectId = ?';
+      const sql = 'SELECT id, sampleId, type, qcRole, lat, lon FROM samples WHERE projectId = ?';
       return limit === undefined
         ? queryRows(sql, [projectId])
         : queryRows(`${sql} ORDER BY id LIMIT ?`, [projectId, limit]);
@@ -128,10 +134,19 @@ export function createSqlRepository(
       const { condition, parameters } = buildSampleCondition(query);
       return selectRecords<'samples', SampleLogEntry>(
         'samples',
-        `WHERE ${condition} ORDER BY capturedAt DESC, id DESC LIMIT ?`,
-        [...parameters, query.limit],
+        `WHERE ${condition} ORDER BY ${ORDER_CLAUSES[query.order ?? 'time']} LIMIT ?`,
+        [...parameters, query.limit ?? NO_LIMIT],
         SAMPLE_PHOTO_COLUMNS,
       );
+    },
+
+    async listCommonValues(projectId, field, limit) {
+      const rows = await queryRows<{ value: string }>(
+        `SELECT "${field}" AS value FROM samples WHERE projectId = ? AND value IS NOT NULL
+      GROUP BY value ORDER BY count(*) DESC, value LIMIT ?`,
+        [projectId, limit],
+      );
+      return rows.map((row) => row.value);
     },
 
     async countSamples(filter) {

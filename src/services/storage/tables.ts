@@ -1,5 +1,5 @@
 import type { SqlValue, SurveyRecords, TableName } from '@/types/repository.types';
-import { normalizeKey } from '@/utils/text';
+import { buildNaturalSortKey, normalizeKey } from '@/utils/text';
 
 import { buildSearchKey } from './sampleKeys';
 
@@ -28,6 +28,11 @@ const TABLES: { [Table in TableName]: TableDefinition<SurveyRecords[Table]> } = 
       idPrefix: 'scalar',
       nextSeq: 'scalar',
       lastBackupAt: 'scalar',
+      seqDigitCount: 'scalar',
+      collectedBy: 'scalar',
+      isDepthEnabled: 'boolean',
+      depthUnit: 'scalar',
+      isQcEnabled: 'boolean',
       createdAt: 'scalar',
       updatedAt: 'scalar',
     },
@@ -52,12 +57,22 @@ const TABLES: { [Table in TableName]: TableDefinition<SurveyRecords[Table]> } = 
       condition: 'scalar',
       notes: 'scalar',
       placeName: 'scalar',
+      collectedBy: 'scalar',
+      locationId: 'scalar',
+      depthFrom: 'scalar',
+      depthTo: 'scalar',
+      depthUnit: 'scalar',
+      qcRole: 'scalar',
+      originalUuid: 'scalar',
+      originalSampleId: 'scalar',
       createdAt: 'scalar',
       updatedAt: 'scalar',
     },
     derivedColumns: {
       sampleIdKey: (sample) => normalizeKey(sample.sampleId),
       searchKey: buildSearchKey,
+      sortKey: (sample) => buildNaturalSortKey(sample.sampleId),
+      locationKey: (sample) => sample.locationId && normalizeKey(sample.locationId),
     },
   },
   photos: {

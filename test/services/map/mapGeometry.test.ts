@@ -44,9 +44,14 @@ describe('the grid', () => {
     ['dd', 16.5, ['121.464°E', '121.465°E', '121.466°E']],
     ['dms', 16.5, [`121°27'50"E`, `121°27'55"E`]],
     ['dms', 10, [`121°20'E`, `121°25'E`, `121°30'E`, `121°35'E`]],
+    ['utm', 2, ['90°E', '120°E', '150°E']],
     ['dd', 2, ['90°E', '120°E', '150°E']],
   ])('labels longitudes in %s at zoom %d', (format, zoom, expectedLabels) => {
     expect(listGridLabels(SITE, zoom, format, 'lon')).toEqual(expectedLabels);
+  });
+
+  test('labels eastings in UTM at site zoom', () => {
+    expect(listGridLabels({ lat: -33.5, lon: 151.2 }, 16, 'utm', 'lon')).toEqual(['332800 E']);
   });
 
   test('continues across the antimeridian', () => {

@@ -15,7 +15,7 @@ const buildViewport = (zoom) => ({ center: CENTER, zoom, width: 390, height: 700
 
 function buildPoint(index, eastM, northM, sampleId = `SS-${index}`) {
   const [lat, lon] = [CENTER.lat + northM * DEGREES_PER_METRE, CENTER.lon + eastM * DEGREES_PER_METRE];
-  return { id: String(index), sampleId, type: 'soil', lat, lon };
+  return { id: String(index), sampleId, type: 'soil', qcRole: 'primary', lat, lon };
 }
 
 function tapAt(points, zoom, coordinates) {
@@ -66,6 +66,13 @@ describe('with 10,000 samples', () => {
       MAX_PIN_LABEL_COUNT,
     );
   });
+});
+
+test('the label of a QC sample names its role', () => {
+  const viewport = buildViewport(17);
+  const groups = groupPins([{ ...buildPoint(1, 0, 0), qcRole: 'blank' }], viewport);
+
+  expect(buildPinLabels(groups, viewport, LABEL_OPTIONS)).toMatchObject([{ text: 'SS-1 (blank)' }]);
 });
 
 test('sample labels never overlap, in any script', () => {

@@ -1,5 +1,5 @@
 import { deleteSample } from '@/services/samples/deleteSample';
-import { getEnteredPosition } from '@/services/samples/formValidation';
+import { getEnteredPosition } from '@/services/samples/positionEntry';
 import { fillPlaceName } from '@/services/samples/placeNames';
 import { createCaptureForm, createEditForm } from '@/services/samples/sampleForm';
 import { saveSample } from '@/services/samples/saveSample';

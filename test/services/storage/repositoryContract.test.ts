@@ -72,9 +72,38 @@ describe.each([
   });
 
   test('limits points to those with the lowest id', async () => {
-    const { id, sampleId, type, lat, lon } = older.id < newer.id ? older : newer;
+    const { id, sampleId, type, qcRole, lat, lon } = older.id < newer.id ? older : newer;
 
-    expect(await repository.listSamplePoints(project.id, 1)).toEqual([{ id, sampleId, type, lat, lon }]);
+    expect(await repository.listSamplePoints(project.id, 1)).toEqual([
+      { id, sampleId, type, qcRole, lat, lon },
+    ]);
+  });
+
+  test('sorts the log by ID in natural order', async () => {
+    const samples = ['SS-10', 'ss-9', 'SS-0011'].map((sampleId) => buildSample(project.id, { sampleId }));
+    await repository.applyChanges({ save: { samples } });
+
+    expect(await listLogIds({ order: 'id', searchText: 'ss-' })).toEqual(['ss-9', 'SS-10', 'SS-0011']);
+  });
+
+  test.each([
+    { type: 'rock' },
+    { locationId: 'bh-1' },
+    { originalUuid: older.id },
+    { searchText: 'duplicate' },
+    { searchText: 'BH-1' },
+  ])('filters the log by %j', async (filter) => {
+    const fields = { type: 'rock', locationId: 'BH-1', qcRole: 'duplicate', originalUuid: older.id };
+    await repository.applyChanges({ save: { samples: [{ ...newer, ...fields }] } });
+
+    expect(await listLogIds(filter)).toEqual(['a_b']);
+  });
+
+  test('lists the values of a field, most used first', async () => {
+    const samples = ['1', '2'].map((sampleId) => buildSample(project.id, { sampleId, colour: 'Yellow' }));
+    await repository.applyChanges({ save: { samples } });
+
+    expect(await repository.listCommonValues(project.id, 'colour', 5)).toEqual(['Yellow', 'Red']);
   });
 
   test('limits the log', async () => {
