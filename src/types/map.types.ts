@@ -10,6 +10,14 @@ export interface MapCamera {
   zoom: number;
 }
 
+/** `west` is below `east`; across the antimeridian one of them lies outside ±180. */
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
 export interface ViewSize {
   width: number;
   height: number;

@@ -12,6 +12,10 @@ export type RootStackParamList = {
   /** `focus` is a new object for each request, so that the same sample can be focused twice. */
   Map: { projectId: string; focus?: { sampleUuid: string } };
   Export: { projectId: string };
+  Plan: { projectId: string };
+  /** Opens the document picker at once. */
+  ImportPlan: { projectId: string };
+  SiteMaps: undefined;
   About: undefined;
 };
 

@@ -19,6 +19,8 @@ export interface GeolocationClient {
     onReading: (reading: PositionReading) => void,
     onError: (error: Error) => void,
   ): Promise<Unsubscribe>;
+  /** Degrees clockwise from true north that the top of the phone points to; null while that is unknown. */
+  watchHeading(onHeading: (heading: number | null) => void): Promise<Unsubscribe>;
 }
 
 export interface PhotoPicker {

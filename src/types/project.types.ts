@@ -30,6 +30,9 @@ export interface ProjectSummary extends Project {
   photoCount: number;
   /** Samples added or edited since `lastBackupAt`. */
   changedSampleCount: number;
+  plannedCount: number;
+  /** Planned points that have a sample. */
+  sampledPlannedCount: number;
 }
 
 export interface ProjectOverview extends ProjectSummary {

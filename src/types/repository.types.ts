@@ -1,9 +1,11 @@
 import type { CaptureDayTotals, ExportJob } from './export.types';
 import type { Photo } from './photo.types';
+import type { PlannedPoint, PlannedPointEntry } from './plan.types';
 import type { Project, ProjectSummary } from './project.types';
 import type { ObservationField, Sample, SampleLogEntry, SamplePoint, SampleType } from './sample.types';
 import type { Draft } from './sampleForm.types';
 import type { StoredSettings } from './settings.types';
+import type { SiteMap } from './siteMap.types';
 
 /** The record type of each table. */
 export interface SurveyRecords {
@@ -12,6 +14,8 @@ export interface SurveyRecords {
   photos: Photo;
   exportJobs: ExportJob;
   drafts: Draft;
+  plannedPoints: PlannedPoint;
+  siteMaps: SiteMap;
 }
 
 export type TableName = keyof SurveyRecords;
@@ -52,7 +56,9 @@ export interface SurveyRepository {
   /** Only the settings that the user has changed. */
   getSettings(): Promise<Partial<StoredSettings>>;
   /** Every record of a small table, in no order. */
-  listRecords<Table extends 'drafts' | 'exportJobs'>(table: Table): Promise<SurveyRecords[Table][]>;
+  listRecords<Table extends 'drafts' | 'exportJobs' | 'siteMaps'>(
+    table: Table,
+  ): Promise<SurveyRecords[Table][]>;
   /** `fileUri` of every photo of every project. */
   listPhotoPaths(): Promise<string[]>;
   /** Most recently edited first. */
@@ -68,6 +74,10 @@ export interface SurveyRepository {
   countSamples(filter: SampleFilter): Promise<number>;
   /** Compares IDs by `normalizeKey`. */
   findSampleBySampleId(projectId: string, sampleId: string): Promise<Sample | null>;
+  /** The `normalizeKey` of each of `ids` that a sample or a planned point has. */
+  listUsedIdKeys(projectId: string, ids: string[]): Promise<string[]>;
+  /** In no order. */
+  listPlannedPoints(projectId: string): Promise<PlannedPointEntry[]>;
   /** In `sortIndex` order. */
   listSamplePhotos(sampleUuid: string): Promise<Photo[]>;
   /** In `sortIndex` order within each sample. */

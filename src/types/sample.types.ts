@@ -34,6 +34,8 @@ export interface ProgrammeFields extends DepthInterval, OriginalLink {
   /** The borehole or pit. */
   locationId: string | null;
   qcRole: QcRole;
+  /** `pointId` of the planned point that the sample was taken for. */
+  plannedId: string | null;
 }
 
 export interface SamplePosition extends Coordinates {

@@ -37,6 +37,7 @@ export interface SampleForm {
   texts: Record<SampleTextField, string>;
   type: SampleType;
   qcRole: QcRole;
+  plannedId: string | null;
   depthUnit: DepthUnit;
   /** The link that the edited sample had, which stays valid after its original is deleted. */
   storedOriginal: OriginalLink | null;

@@ -6,6 +6,8 @@ export interface Settings {
   photoQuality: PhotoQuality;
   accuracyWarnM: number;
   placeLookup: boolean;
+  /** The site map under the pins; null shows none. */
+  siteMapId: string | null;
 }
 
 export interface StoredSettings extends Settings {

@@ -1,4 +1,4 @@
-import { buildSearchKey } from '@/services/storage/sampleKeys';
+import { buildPlanKey, buildSearchKey } from '@/services/storage/sampleKeys';
 import { TABLE_NAMES } from '@/services/storage/tables';
 import type { SurveyRepository } from '@/types/repository.types';
 import { groupByKey } from '@/utils/arrays';
@@ -10,6 +10,7 @@ const FOREIGN_KEYS = [
   { table: 'photos', column: 'sampleId', parentTable: 'samples' },
   { table: 'exportJobs', column: 'projectId', parentTable: 'projects' },
   { table: 'drafts', column: 'projectId', parentTable: 'projects' },
+  { table: 'plannedPoints', column: 'projectId', parentTable: 'projects' },
   { table: 'drafts', column: 'editedSampleUuid', parentTable: 'samples' },
 ];
 
@@ -58,6 +59,15 @@ export function createMemoryRepository(): SurveyRepository {
       .filter((sample) => !originalUuid || sample.originalUuid === originalUuid)
       .filter((sample) => sample.capturedAt >= from && sample.capturedAt < before);
 
+  function listPlannedPoints(projectId) {
+    const newestFirst = filterSamples({ projectId }).reverse();
+    const sampleUuids = new Map(newestFirst.map((sample) => [buildPlanKey(sample), sample.id]));
+    return listInProject('plannedPoints', projectId).map((point) => ({
+      ...point,
+      sampleUuid: sampleUuids.get(normalizeKey(point.pointId)) ?? null,
+    }));
+  }
+
   const listSummaries = () =>
     sortBy(listAll('projects'), (project) => project.updatedAt)
       .reverse()
@@ -65,6 +75,8 @@ export function createMemoryRepository(): SurveyRepository {
         ...project,
         sampleCount: listInProject('samples', project.id).length,
         photoCount: listProjectPhotos(project.id).length,
+        plannedCount: listPlannedPoints(project.id).length,
+        sampledPlannedCount: listPlannedPoints(project.id).filter((point) => point.sampleUuid).length,
         changedSampleCount: listInProject('samples', project.id).filter(
           (sample) => sample.updatedAt > (project.lastBackupAt ?? ''),
         ).length,
@@ -126,6 +138,12 @@ export function createMemoryRepository(): SurveyRepository {
       listInProject('samples', projectId).find(
         (sample) => normalizeKey(sample.sampleId) === normalizeKey(sampleId),
       ) ?? null,
+    async listUsedIdKeys(projectId, ids) {
+      const records = [...listInProject('samples', projectId), ...listInProject('plannedPoints', projectId)];
+      const usedKeys = new Set(records.map((record) => normalizeKey(record.sampleId ?? record.pointId)));
+      return ids.map(normalizeKey).filter((key) => usedKeys.has(key));
+    },
+    listPlannedPoints: async (projectId) => listPlannedPoints(projectId),
     listSamplePhotos: async (sampleUuid) => listSamplePhotos(sampleUuid),
     listProjectPhotos: async (projectId) => listProjectPhotos(projectId),
 

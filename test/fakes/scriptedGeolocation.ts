@@ -2,6 +2,8 @@
 export function createScriptedGeolocation() {
   const watchers = new Set<{ onReading; onError }>();
 
+  const headingListeners = new Set<(heading) => void>();
+
   const geolocation = {
     permission: 'granted',
     permissionAfterRequest: 'granted',
@@ -21,11 +23,16 @@ export function createScriptedGeolocation() {
       };
       watchers.forEach(({ onReading }) => onReading(reading));
     },
+    emitHeading: (heading) => headingListeners.forEach((onHeading) => onHeading(heading)),
     emitError: (error) => [...watchers].forEach(({ onError }) => onError(error)),
 
     getPermission: async () => geolocation.permission,
     requestPermission: async () => (geolocation.permission = geolocation.permissionAfterRequest),
     isServiceEnabled: async () => geolocation.isEnabled,
+    async watchHeading(onHeading) {
+      headingListeners.add(onHeading);
+      return () => void headingListeners.delete(onHeading);
+    },
     async watchPosition(onReading, onError) {
       const watcher = { onReading, onError };
       watchers.add(watcher);

@@ -67,3 +67,15 @@ export function buildPhoto(sample, overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildPlannedPoint(projectId, overrides = {}) {
+  return {
+    id: randomUUID(),
+    projectId,
+    pointId: 'P-1',
+    lat: -33.5,
+    lon: 151.2,
+    skipReason: null,
+    ...overrides,
+  };
+}

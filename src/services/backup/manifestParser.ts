@@ -64,6 +64,7 @@ const manifestSchema: z.ZodType<BackupManifest> = z.object({
       qcRole: z.enum(QC_ROLES),
       originalUuid: id.nullable(),
       originalSampleId: optionalText,
+      plannedId: optionalText,
       createdAt: time,
       updatedAt: time,
     }),

@@ -1,11 +1,11 @@
 import type { CoordinateAxis, Coordinates, UtmCoordinates } from '@/types/geo.types';
-import type { MapViewport } from '@/types/map.types';
+import type { Bounds, MapViewport } from '@/types/map.types';
 import type { CoordinateFormat } from '@/types/settings.types';
 import { HEMISPHERE_LETTERS } from '@/utils/coordinateFormat';
 import { RADIANS_PER_DEGREE, wrapLongitude } from '@/utils/geometry';
 import { convertFromUtm, convertToUtm } from '@/utils/utm';
 
-import { getMetresPerPoint, getViewBounds, getWorldSize, projectToScreen, type Bounds } from './projection';
+import { getMetresPerPoint, getViewBounds, getWorldSize, projectToScreen } from './projection';
 
 // Wider than the longest label, so that labels never touch.
 const MIN_LINE_SPACING = 104;

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@/types/geo.types';
-import type { MapCamera, MapViewport, ScreenPoint, ViewSize } from '@/types/map.types';
+import type { Bounds, MapCamera, MapViewport, ScreenPoint, ViewSize } from '@/types/map.types';
 import { RADIANS_PER_DEGREE, wrapLongitude } from '@/utils/geometry';
 
 export const MAX_ZOOM = 20;
@@ -11,14 +11,6 @@ const MAP_EDGE_LAT = 85.05;
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 const EQUATOR_LENGTH_M = 40_075_016.686;
 const WORLD_CAMERA: MapCamera = { center: { lat: 10, lon: 10 }, zoom: 0.5 };
-
-/** `west` is below `east`; across the antimeridian one of them lies outside ±180. */
-export interface Bounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
 
 export function getWorldSize(zoom: number): number {
   return WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;

@@ -12,6 +12,7 @@ export const EMPTY_PROGRAMME_FIELDS: ProgrammeFields = {
   depthTo: null,
   depthUnit: null,
   qcRole: 'primary',
+  plannedId: null,
   originalUuid: null,
   originalSampleId: null,
 };
@@ -21,6 +22,7 @@ export function parseProgrammeFields({
   texts,
   depthUnit,
   qcRole,
+  plannedId,
 }: SampleForm): Omit<ProgrammeFields, keyof OriginalLink> {
   const depthFrom = parseDepth(texts.depthFrom, depthUnit).value ?? null;
   const depthTo = parseDepth(texts.depthTo, depthUnit).value ?? null;
@@ -30,6 +32,7 @@ export function parseProgrammeFields({
     depthFrom,
     depthTo,
     depthUnit: depthFrom === null && depthTo === null ? null : depthUnit,
+    plannedId,
     qcRole,
   };
 }

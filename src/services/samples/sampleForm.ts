@@ -31,6 +31,7 @@ async function createEmptyForm(context: ServiceContext, project: Project): Promi
     texts: buildTexts({}),
     type: 'soil',
     qcRole: 'primary',
+    plannedId: null,
     depthUnit: project.depthUnit,
     storedOriginal: null,
     sections: {
@@ -75,6 +76,7 @@ export async function createEditForm(context: ServiceContext, sampleUuid: string
     texts: buildTexts(sample),
     type: sample.type,
     qcRole: sample.qcRole,
+    plannedId: sample.plannedId,
     depthUnit: sample.depthUnit ?? emptyForm.depthUnit,
     storedOriginal: { originalUuid: sample.originalUuid, originalSampleId: sample.originalSampleId },
     sections: {

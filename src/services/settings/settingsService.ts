@@ -9,6 +9,7 @@ export const DEFAULT_SETTINGS: Settings = {
   photoQuality: 'compressed',
   accuracyWarnM: 20,
   placeLookup: false,
+  siteMapId: null,
 };
 
 export async function loadSettings({ repository }: ServiceContext): Promise<Settings> {

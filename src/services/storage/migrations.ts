@@ -49,15 +49,18 @@ const SCHEMA_VERSION_1 = `
     qcRole TEXT NOT NULL,
     originalUuid TEXT,
     originalSampleId TEXT,
+    plannedId TEXT,
     sampleIdKey TEXT NOT NULL,
     sortKey TEXT NOT NULL,
     locationKey TEXT,
+    planKey TEXT NOT NULL,
     searchKey TEXT NOT NULL
   );
   CREATE UNIQUE INDEX samplesBySampleId ON samples (projectId, sampleIdKey);
   CREATE INDEX samplesByCaptureTime ON samples (projectId, capturedAt, id, capturedAtOffsetMinutes);
   CREATE INDEX samplesByUpdateTime ON samples (projectId, updatedAt);
   CREATE INDEX samplesByNaturalOrder ON samples (projectId, sortKey, id);
+  CREATE INDEX samplesByPlannedPoint ON samples (projectId, planKey, capturedAt, id);
   CREATE INDEX samplesByLocation ON samples (projectId, locationKey, capturedAt, id) WHERE locationKey IS NOT NULL;
 
   CREATE TABLE photos (
@@ -98,6 +101,33 @@ const SCHEMA_VERSION_1 = `
     editedSampleUuid TEXT REFERENCES samples ON DELETE CASCADE,
     form TEXT NOT NULL,
     updatedAt TEXT NOT NULL
+  );
+
+  CREATE TABLE plannedPoints (
+    id TEXT PRIMARY KEY NOT NULL,
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    pointId TEXT NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    skipReason TEXT,
+    pointIdKey TEXT NOT NULL
+  );
+  CREATE UNIQUE INDEX plannedPointsByPointId ON plannedPoints (projectId, pointIdKey);
+
+  CREATE TABLE siteMaps (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    fileUri TEXT NOT NULL,
+    format TEXT NOT NULL,
+    sizeBytes INTEGER NOT NULL,
+    attribution TEXT,
+    minZoom INTEGER NOT NULL,
+    maxZoom INTEGER NOT NULL,
+    west REAL NOT NULL,
+    south REAL NOT NULL,
+    east REAL NOT NULL,
+    north REAL NOT NULL,
+    createdAt TEXT NOT NULL
   );
 
   CREATE TABLE settings (name TEXT PRIMARY KEY NOT NULL, json TEXT NOT NULL);

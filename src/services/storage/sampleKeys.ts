@@ -13,7 +13,13 @@ const SEARCHED_FIELDS = [
   'depthFrom',
   'depthTo',
   'originalSampleId',
+  'plannedId',
 ] as const;
+
+/** The key of the planned point that the sample fulfils: the one it was taken for, or else the one with its ID. */
+export function buildPlanKey(sample: Sample): string {
+  return normalizeKey(sample.plannedId ?? sample.sampleId);
+}
 
 /** The text that a search runs against. Fields are on separate lines, so that no match spans two. */
 export function buildSearchKey(sample: Sample): string {

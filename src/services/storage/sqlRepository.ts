@@ -1,3 +1,4 @@
+import type { PlannedPointEntry } from '@/types/plan.types';
 import type { ProjectSummary } from '@/types/project.types';
 import type {
   SampleFilter,
@@ -15,12 +16,18 @@ import { MIGRATIONS, prepareDatabase } from './migrations';
 import { decodeRows, getSelectList, type SqlRow } from './tables';
 import { writeChanges } from './writeChanges';
 
+const SAMPLES_OF_PLANNED_POINT =
+  'FROM samples WHERE samples.projectId = plannedPoints.projectId AND planKey = pointIdKey';
+
 const PROJECT_COUNT_COLUMNS = `,
   (SELECT count(*) FROM samples WHERE projectId = projects.id) AS sampleCount,
   (SELECT count(*) FROM samples JOIN photos ON photos.sampleId = samples.id
     WHERE projectId = projects.id) AS photoCount,
   (SELECT count(*) FROM samples WHERE projectId = projects.id
-    AND updatedAt > coalesce(projects.lastBackupAt, '')) AS changedSampleCount`;
+    AND updatedAt > coalesce(projects.lastBackupAt, '')) AS changedSampleCount,
+  (SELECT count(*) FROM plannedPoints WHERE projectId = projects.id) AS plannedCount,
+  (SELECT count(*) FROM plannedPoints WHERE projectId = projects.id
+    AND EXISTS (SELECT 1 ${SAMPLES_OF_PLANNED_POINT})) AS sampledPlannedCount`;
 
 const SAMPLE_PHOTO_COLUMNS = `,
   (SELECT count(*) FROM photos WHERE photos.sampleId = samples.id) AS photoCount,
@@ -162,6 +169,24 @@ export function createSqlRepository(
           projectId,
           normalizeKey(sampleId),
         ]),
+      ),
+
+    async listUsedIdKeys(projectId, ids) {
+      const rows = await queryRows<{ value: string }>(
+        `SELECT value FROM json_each(?2)
+      WHERE EXISTS (SELECT 1 FROM samples WHERE projectId = ?1 AND sampleIdKey = value)
+      OR EXISTS (SELECT 1 FROM plannedPoints WHERE projectId = ?1 AND pointIdKey = value)`,
+        [projectId, JSON.stringify(ids.map(normalizeKey))],
+      );
+      return rows.map((row) => row.value);
+    },
+
+    listPlannedPoints: (projectId) =>
+      selectRecords<'plannedPoints', PlannedPointEntry>(
+        'plannedPoints',
+        'WHERE projectId = ?',
+        [projectId],
+        `, (SELECT samples.id ${SAMPLES_OF_PLANNED_POINT} ORDER BY capturedAt, samples.id LIMIT 1) AS sampleUuid`,
       ),
 
     listSamplePhotos: (sampleUuid) =>

@@ -1,7 +1,7 @@
 import type { SqlValue, SurveyRecords, TableName } from '@/types/repository.types';
 import { buildNaturalSortKey, normalizeKey } from '@/utils/text';
 
-import { buildSearchKey } from './sampleKeys';
+import { buildPlanKey, buildSearchKey } from './sampleKeys';
 
 /** How a field that SQLite has no type for is stored. A `scalar` field is stored as it is. */
 const CODECS = {
@@ -65,12 +65,14 @@ const TABLES: { [Table in TableName]: TableDefinition<SurveyRecords[Table]> } = 
       qcRole: 'scalar',
       originalUuid: 'scalar',
       originalSampleId: 'scalar',
+      plannedId: 'scalar',
       createdAt: 'scalar',
       updatedAt: 'scalar',
     },
     derivedColumns: {
       sampleIdKey: (sample) => normalizeKey(sample.sampleId),
       searchKey: buildSearchKey,
+      planKey: buildPlanKey,
       sortKey: (sample) => buildNaturalSortKey(sample.sampleId),
       locationKey: (sample) => sample.locationId && normalizeKey(sample.locationId),
     },
@@ -105,6 +107,34 @@ const TABLES: { [Table in TableName]: TableDefinition<SurveyRecords[Table]> } = 
       fileUri: 'scalar',
       fileSummary: 'json',
       error: 'scalar',
+      createdAt: 'scalar',
+    },
+  },
+  plannedPoints: {
+    columns: {
+      id: 'scalar',
+      projectId: 'scalar',
+      pointId: 'scalar',
+      lat: 'scalar',
+      lon: 'scalar',
+      skipReason: 'scalar',
+    },
+    derivedColumns: { pointIdKey: (point) => normalizeKey(point.pointId) },
+  },
+  siteMaps: {
+    columns: {
+      id: 'scalar',
+      name: 'scalar',
+      fileUri: 'scalar',
+      format: 'scalar',
+      sizeBytes: 'scalar',
+      attribution: 'scalar',
+      minZoom: 'scalar',
+      maxZoom: 'scalar',
+      west: 'scalar',
+      south: 'scalar',
+      east: 'scalar',
+      north: 'scalar',
       createdAt: 'scalar',
     },
   },
