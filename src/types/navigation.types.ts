@@ -13,7 +13,7 @@ export type RootStackParamList = {
   Map: { projectId: string; focus?: { sampleUuid: string } };
   Export: { projectId: string };
   Plan: { projectId: string };
-  /** Opens the document picker at once. */
+  /** Previews the file that `usePlanImport` has read. */
   ImportPlan: { projectId: string };
   SiteMaps: undefined;
   About: undefined;
