@@ -39,8 +39,14 @@ export function getPositionParameter(name: PositionParameter): number {
   return Number(getTopUrl().searchParams.get(name) ?? DEFAULT_POSITION[name]);
 }
 
+/** Degrees clockwise from true north; null, the default, simulates a phone with no compass reading. */
+export function getHeadingParameter(): number | null {
+  const value = getTopUrl().searchParams.get('heading');
+  return value === null ? null : Number(value);
+}
+
 /** An empty `value` removes the parameter. */
-export function setUrlParameter(name: ScenarioName | PositionParameter, value: string): void {
+export function setUrlParameter(name: ScenarioName | PositionParameter | 'heading', value: string): void {
   const url = getTopUrl();
   if (value === '') url.searchParams.delete(name);
   else url.searchParams.set(name, value);

@@ -1,7 +1,7 @@
 import type { LocationPermission } from '@/types/location.types';
 import type { GeolocationClient } from '@/types/platform.types';
 
-import { getScenario } from '../scenario';
+import { getHeadingParameter, getScenario, watchScenarios } from '../scenario';
 import { openPositionSource } from './positionSource';
 
 const READING_INTERVAL_MS = 1000;
@@ -53,5 +53,11 @@ export const geolocation: GeolocationClient = {
     }
 
     return stopWatch;
+  },
+
+  async watchHeading(onHeading) {
+    const emitHeading = (): void => onHeading(getHeadingParameter());
+    emitHeading();
+    return watchScenarios(emitHeading);
   },
 };

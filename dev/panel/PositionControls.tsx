@@ -1,7 +1,12 @@
 import LatLon from 'geodesy/latlon-spherical.js';
 import { type ReactElement, useState } from 'react';
 
-import { getPositionParameter, type PositionParameter, setUrlParameter } from '../scenario';
+import {
+  getHeadingParameter,
+  getPositionParameter,
+  type PositionParameter,
+  setUrlParameter,
+} from '../scenario';
 import { panelStyles } from './panelStyles';
 
 const STEP_DISTANCE_M = 25;
@@ -44,6 +49,17 @@ export function PositionControls(): ReactElement {
           />
         </label>
       ))}
+      <label style={panelStyles.field}>
+        Heading (°)
+        <input
+          type="number"
+          step={15}
+          placeholder="No compass"
+          style={panelStyles.input}
+          defaultValue={getHeadingParameter() ?? ''}
+          onChange={(event) => setUrlParameter('heading', event.target.value)}
+        />
+      </label>
       <div style={panelStyles.buttonRow}>
         {Object.entries(BEARINGS_DEGREES).map(([direction, bearingDegrees]) => (
           <button key={direction} style={panelStyles.button} onClick={() => movePosition(bearingDegrees)}>

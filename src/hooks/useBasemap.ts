@@ -1,26 +1,30 @@
-import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { prepareWorldTiles } from '@/services/map/basemap';
-import { buildMapStyle } from '@/services/map/mapStyle';
+import { loadBasemap, type Basemap } from '@/services/map/basemap';
 
-export interface Basemap {
-  mapStyle: StyleSpecification;
-  worldTilesUrl: string | null;
-}
+import { useSetting } from './useSetting';
 
-/** Null until the tile file has been checked. The style keeps its identity, because a new one reloads the map. */
+export type { Basemap };
+
+/**
+ * Null until the tile files have been checked. A new style reloads the map, so the result keeps its identity
+ * until another site map is chosen.
+ */
 export function useBasemap(): Basemap | null {
   const services = useServices();
-  const [worldTilesUrl, setWorldTilesUrl] = useState<string | null>();
+  const siteMapId = useSetting('siteMapId');
+  const [basemap, setBasemap] = useState<Basemap | null>(null);
 
   useEffect(() => {
-    void prepareWorldTiles(services).then(setWorldTilesUrl);
-  }, [services]);
+    let isCurrent = true;
+    void loadBasemap(services, siteMapId).then((loadedBasemap) => {
+      if (isCurrent) setBasemap(loadedBasemap);
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [services, siteMapId]);
 
-  return useMemo(
-    () => (worldTilesUrl === undefined ? null : { mapStyle: buildMapStyle(worldTilesUrl), worldTilesUrl }),
-    [worldTilesUrl],
-  );
+  return basemap;
 }

@@ -48,4 +48,12 @@ export const geolocation: GeolocationClient = {
     );
     return () => subscription.remove();
   },
+
+  async watchHeading(onHeading) {
+    // trueHeading is -1 until the system knows a position, from which it takes the magnetic declination.
+    const subscription = await Location.watchHeadingAsync(({ trueHeading }) =>
+      onHeading(trueHeading === -1 ? null : trueHeading),
+    );
+    return () => subscription.remove();
+  },
 };

@@ -83,6 +83,11 @@ export function SettingsScreen(): ReactElement {
           />
         </Card>
         <SettingLink
+          title="Site maps"
+          example="Your own maps and imagery, for use offline"
+          onPress={() => navigation.navigate('SiteMaps')}
+        />
+        <SettingLink
           title="About"
           example={`Lithopin ${device.appVersion}`}
           onPress={() => navigation.navigate('About')}

@@ -1,6 +1,7 @@
 export const PHOTO_DIRECTORY = 'photos';
 export const TEMPORARY_DIRECTORY = 'tmp';
 export const EXPORT_DIRECTORY = 'exports';
+export const SITE_MAP_DIRECTORY = 'maps';
 /** Photos found beside a new database. Clean-up never touches it. */
 export const RECOVERED_DIRECTORY = 'recovered';
 /** The version in the name makes an update with new tiles copy them again. */
