@@ -10,11 +10,14 @@ import { AboutScreen } from './screens/AboutScreen';
 import { CaptureScreen } from './screens/CaptureScreen';
 import { EditSampleScreen } from './screens/EditSampleScreen';
 import { ExportScreen } from './screens/ExportScreen';
+import { ImportPlanScreen } from './screens/ImportPlanScreen';
 import { MapScreen } from './screens/MapScreen';
 import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
+import { PlanScreen } from './screens/PlanScreen';
 import { ProjectDetailScreen } from './screens/ProjectDetailScreen';
 import { ProjectOptionsScreen } from './screens/ProjectOptionsScreen';
 import { SampleDetailScreen } from './screens/SampleDetailScreen';
+import { SiteMapsScreen } from './screens/SiteMapsScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -34,6 +37,9 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Map" component={MapScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Plan" component={PlanScreen} />
+        <Stack.Screen name="ImportPlan" component={ImportPlanScreen} />
+        <Stack.Screen name="SiteMaps" component={SiteMapsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -4,14 +4,13 @@ import { useStore } from 'zustand';
 
 import { PinLabelView } from '@/components/map/PinLabelView';
 import { groupPins } from '@/services/map/clustering';
+import { PIN_KIND_LABELS, isPlannedPin } from '@/services/map/mapPins';
 import { buildPinOverlay, buildSelectionOverlay } from '@/services/map/overlays';
-import { buildPinLabels, getPinName } from '@/services/map/pinLabels';
+import { buildPinLabels } from '@/services/map/pinLabels';
 import { resolveTap } from '@/services/map/pinSelection';
-import { SAMPLE_TYPE_LABELS } from '@/services/samples/sampleLabels';
 import type { MapStore } from '@/stores/mapStore';
 import type { Coordinates } from '@/types/geo.types';
-import type { MapCamera, MapMarker, MapOverlay, MapViewport } from '@/types/map.types';
-import type { SamplePoint } from '@/types/sample.types';
+import type { MapCamera, MapMarker, MapOverlay, MapPin, MapViewport } from '@/types/map.types';
 import { formatCount } from '@/utils/text';
 
 import { useDialogs } from './useDialogs';
@@ -21,7 +20,7 @@ const MAX_LABEL_FONT_SCALE = 1.5;
 
 interface MapPinsOptions {
   store: MapStore;
-  points: SamplePoint[];
+  points: MapPin[];
   viewport: MapViewport;
   moveCamera: (camera: MapCamera) => void;
 }
@@ -29,7 +28,7 @@ interface MapPinsOptions {
 interface MapPins {
   overlays: MapOverlay[];
   markers: MapMarker[];
-  selectedPoint: SamplePoint | undefined;
+  selectedPoint: MapPin | undefined;
   handleTap: (coordinates: Coordinates) => void;
 }
 
@@ -56,13 +55,16 @@ export function useMapPins({ store, points, viewport, moveCamera }: MapPinsOptio
       if (action.kind === 'zoom') moveCamera(action.camera);
       if (action.kind !== 'list') return;
       const items = action.points.map((point) => ({
-        label: getPinName(point),
-        description: SAMPLE_TYPE_LABELS[point.type],
+        label: point.name,
+        description: PIN_KIND_LABELS[point.kind],
         icon: 'place' as const,
         onPress: () => store.setState({ selectedId: point.id }),
       }));
       items.sort((first, second) => first.label.localeCompare(second.label, 'en', { numeric: true }));
-      showMenu(`${formatCount(items.length, 'sample')} here`, items);
+      showMenu(
+        `${formatCount(items.length, action.points.some(isPlannedPin) ? 'point' : 'sample')} here`,
+        items,
+      );
     },
     [groups, moveCamera, showMenu, store, viewport],
   );

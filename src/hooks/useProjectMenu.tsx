@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { DeleteProjectDialog } from '@/components/project/DeleteProjectDialog';
 import { ProjectFormDialog } from '@/components/project/ProjectFormDialog';
 import { describeBackupStatus } from '@/services/backup/backupStatus';
+import { describePlanProgress } from '@/services/plan/plannedPoints';
 import type { ProjectSummary } from '@/types/project.types';
 
 import { useBackup } from './useBackup';
@@ -25,6 +26,12 @@ export function useProjectMenu(onDeleted?: () => void): (project: ProjectSummary
         description: 'Numbering, collector, depth, QC samples',
         icon: 'tune',
         onPress: () => navigation.navigate('ProjectOptions', { projectId: project.id }),
+      },
+      {
+        label: 'Sampling plan',
+        description: describePlanProgress(project) ?? 'Import points to walk to',
+        icon: 'route',
+        onPress: () => navigation.navigate('Plan', { projectId: project.id }),
       },
       {
         label: 'Back up project',

@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { confirmSaveRequest } from '@/components/form/positionQuestions';
+import { offerNextPoint } from '@/components/plan/offerNextPoint';
 import { useServices } from '@/contexts/ServicesContext';
 import { createNextForm } from '@/services/samples/followOnForms';
 import { fillPlaceName } from '@/services/samples/placeNames';
@@ -52,7 +53,16 @@ export function useSaveSample(
     store.setState({ phase: 'closed' });
     playHaptic('success');
     if (isPlaceLookupOn) void fillPlaceName(services, sample);
-    dialogs.runAction(`${sample.sampleId} was saved, but the next step failed`, () => onSaved(sample, form));
+    dialogs.runAction(`${sample.sampleId} was saved, but the next step failed`, async () => {
+      const nextPoint = form.mode === 'capture' ? await offerNextPoint(services, dialogs, sample) : null;
+      if (!nextPoint) return onSaved(sample, form);
+      navigation.dispatch(
+        StackActions.popTo('Map', {
+          projectId: sample.projectId,
+          focus: { pinId: nextPoint.id, isGuided: true },
+        }),
+      );
+    });
   }
 
   async function closeForm(): Promise<void> {

@@ -1,13 +1,14 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { MapCamera } from '@/types/map.types';
-import type { SampleType } from '@/types/sample.types';
+import type { MapCamera, PinKind } from '@/types/map.types';
 
 interface MapState {
   /** The camera during a gesture, which only the grid labels and the scale bar follow. Null at rest. */
   movingCamera: MapCamera | null;
   selectedId: string | null;
-  hiddenTypes: SampleType[];
+  /** The pin that "Go to" leads to. */
+  targetId: string | null;
+  hiddenKinds: PinKind[];
   areLabelsVisible: boolean;
 }
 
@@ -17,7 +18,8 @@ export function createMapStore(): MapStore {
   return createStore<MapState>(() => ({
     movingCamera: null,
     selectedId: null,
-    hiddenTypes: [],
+    targetId: null,
+    hiddenKinds: [],
     areLabelsVisible: true,
   }));
 }

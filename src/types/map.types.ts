@@ -3,6 +3,7 @@ import type { FeatureCollection } from 'geojson';
 import type { ReactElement, Ref } from 'react';
 
 import type { Coordinates } from './geo.types';
+import type { SampleType } from './sample.types';
 
 /** The map is always north-up and flat. At `zoom` the world is 512 × 2^zoom points wide. */
 export interface MapCamera {
@@ -29,6 +30,17 @@ export interface MapViewport extends MapCamera, ViewSize {}
 export interface ScreenPoint {
   x: number;
   y: number;
+}
+
+/** A sample by its type, or a planned point that has no sample. */
+export type PinKind = SampleType | 'pending' | 'skipped';
+
+export interface MapPin extends Coordinates {
+  /** `id` of the sample or planned point. */
+  id: string;
+  name: string;
+  kind: PinKind;
+  isQc: boolean;
 }
 
 export type OverlayLayer = Extract<LayerSpecification, { type: 'circle' | 'line' | 'fill' }>;

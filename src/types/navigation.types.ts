@@ -5,12 +5,12 @@ export type RootStackParamList = {
   ProjectDetail: { projectId: string };
   ProjectOptions: { projectId: string };
   /** `shouldResume` opens the draft without asking. `sourceUuid` is the sample whose position is copied. */
-  Capture: { projectId: string; shouldResume?: boolean; sourceUuid?: string };
+  Capture: { projectId: string; shouldResume?: boolean; sourceUuid?: string; plannedId?: string };
   SampleDetail: { sampleUuid: string };
   EditSample: { sampleUuid: string; shouldResume?: boolean };
   PhotoViewer: { sampleUuid: string; photoIndex: number };
-  /** `focus` is a new object for each request, so that the same sample can be focused twice. */
-  Map: { projectId: string; focus?: { sampleUuid: string } };
+  /** `focus` is a new object for each request, so that the same pin can be focused twice. `isGuided` starts "Go to". */
+  Map: { projectId: string; focus?: { pinId: string; isGuided?: boolean } };
   Export: { projectId: string };
   Plan: { projectId: string };
   /** Previews the file that `usePlanImport` has read. */

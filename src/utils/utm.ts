@@ -13,10 +13,11 @@ const MAX_UTM_LAT = 84;
 /** Null near the poles, where UTM is undefined. */
 export function convertToUtm({ lat, lon }: Coordinates): UtmCoordinates | null {
   if (lat < MIN_UTM_LAT || lat > MAX_UTM_LAT) return null;
-  // geodesy rejects longitude 180, and anything that rounds to it; −180 is the same meridian.
+  // geodesy fails at longitude 180, and within a rounding error of it or of the equator.
+  const roundDegrees = (degrees: number): number => Number(degrees.toFixed(9));
   const { zone, hemisphere, easting, northing } = new LatLon(
-    lat,
-    wrapLongitude(Number(lon.toFixed(9))),
+    roundDegrees(lat),
+    wrapLongitude(roundDegrees(lon)),
   ).toUtm();
   return { zone, hemisphere: hemisphere === 'N' ? 'north' : 'south', easting, northing };
 }

@@ -29,6 +29,13 @@ export function SampleDetailScreen({ navigation, route }: RootScreenProps<'Sampl
   if (!query.data) return <QueryFallbackScreen title="Sample" query={query} />;
   const { project, sample, photos } = query.data;
 
+  const showOnMap = (isGuided: boolean): void =>
+    navigation.navigate(
+      'Map',
+      { projectId: project.id, focus: { pinId: sampleUuid, isGuided } },
+      { pop: true },
+    );
+
   async function confirmDeletion(): Promise<void> {
     const contents =
       photos.length > 0 ? `The sample and its ${formatCount(photos.length, 'photo')}` : 'The sample';
@@ -64,20 +71,15 @@ export function SampleDetailScreen({ navigation, route }: RootScreenProps<'Sampl
             onSelect={(photoIndex) => navigation.navigate('PhotoViewer', { sampleUuid, photoIndex })}
           />
         )}
-        <SampleLocationCard
-          sample={sample}
-          onMapPress={() =>
-            navigation.navigate('Map', { projectId: sample.projectId, focus: { sampleUuid } }, { pop: true })
-          }
-        />
+        <SampleLocationCard sample={sample} onMapPress={() => showOnMap(false)} />
         <SampleFieldCards detail={query.data} />
       </ScreenContent>
       <ActionBar>
         <ButtonRow>
+          <Button variant="secondary" icon="near-me" label="Go to" onPress={() => showOnMap(true)} />
           {project.isDepthEnabled && (
             <Button
               variant="secondary"
-              icon="add"
               label="Add sample here"
               onPress={() =>
                 navigation.navigate('Capture', { projectId: project.id, sourceUuid: sampleUuid })

@@ -28,7 +28,7 @@ interface RestoreDialogProps {
 export function RestoreDialog({ manifest, plan, onFinish }: RestoreDialogProps): ReactElement {
   const [backupSampleIds, setBackupSampleIds] = useState(() => listLaterInBackup(plan));
   const [visibleConflictCount, setVisibleConflictCount] = useState(CONFLICT_PAGE_SIZE);
-  const { storedProject, newSamples, conflicts } = plan;
+  const { storedProject, newSamples, newPlannedPoints, conflicts } = plan;
   const clashingIds = listClashingIds(plan, backupSampleIds);
   const addedPhotoCount = plan.newPhotos.length + plan.repairedPhotos.length;
   const partText = manifest.partCount > 1 ? ` · part ${manifest.partNumber} of ${manifest.partCount}` : '';
@@ -68,6 +68,9 @@ export function RestoreDialog({ manifest, plan, onFinish }: RestoreDialogProps):
           label="Adds"
           value={`${formatCount(newSamples.length, 'sample')}, ${formatCount(addedPhotoCount, 'photo')}`}
         />
+        {newPlannedPoints.length > 0 && (
+          <LabelValueRow label="Plan" value={formatCount(newPlannedPoints.length, 'point')} />
+        )}
         {storedProject && <LabelValueRow label="Deletes" value="Nothing" />}
       </Card>
       {clashingIds.length > 0 && (
@@ -76,12 +79,13 @@ export function RestoreDialog({ manifest, plan, onFinish }: RestoreDialogProps):
           message={`Different samples on this phone and in the backup share an ID: ${formatShortList(clashingIds)}. Restore as a separate project to keep both.`}
         />
       )}
-      {storedProject && newSamples.length + addedPhotoCount + conflicts.length === 0 && (
-        <Banner
-          severity="success"
-          message="Every sample and photo in this backup is already on this phone."
-        />
-      )}
+      {storedProject &&
+        newSamples.length + newPlannedPoints.length + addedPhotoCount + conflicts.length === 0 && (
+          <Banner
+            severity="success"
+            message="Every sample and photo in this backup is already on this phone."
+          />
+        )}
       {conflicts.length > 0 && (
         <AppText color={colors.textMuted}>
           Choose which version to keep of {formatCount(conflicts.length, 'sample')}.

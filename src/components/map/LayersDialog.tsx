@@ -6,47 +6,62 @@ import { Button } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Dialog } from '@/components/modals/Dialog';
-import { SAMPLE_TYPE_LABELS } from '@/services/samples/sampleLabels';
+import { SiteMapChoices } from '@/components/siteMaps/SiteMapChoices';
+import { PIN_KIND_LABELS } from '@/services/map/mapPins';
+import { getPinColors } from '@/services/map/overlays';
 import type { MapStore } from '@/stores/mapStore';
-import { colors, sampleTypeColors } from '@/theme/colors';
-import { SAMPLE_TYPES, type SampleType } from '@/types/sample.types';
+import { colors } from '@/theme/colors';
+import type { Bounds, PinKind } from '@/types/map.types';
 
-export function LayersDialog({ store, onClose }: { store: MapStore; onClose: () => void }): ReactElement {
-  const { hiddenTypes, areLabelsVisible } = useStore(store);
-  const setTypeVisible = (type: SampleType, isVisible: boolean): void =>
+interface LayersDialogProps {
+  store: MapStore;
+  /** The kinds that the project has pins of. */
+  kinds: Set<PinKind>;
+  onSiteMapChosen: (bounds: Bounds) => void;
+  onClose: () => void;
+}
+
+export function LayersDialog({ store, kinds, onSiteMapChosen, onClose }: LayersDialogProps): ReactElement {
+  const hiddenKinds = useStore(store, (state) => state.hiddenKinds);
+  const areLabelsVisible = useStore(store, (state) => state.areLabelsVisible);
+  const setKindVisible = (kind: PinKind, isVisible: boolean): void =>
     store.setState({
-      hiddenTypes: isVisible ? hiddenTypes.filter((hidden) => hidden !== type) : [...hiddenTypes, type],
+      hiddenKinds: isVisible ? hiddenKinds.filter((hidden) => hidden !== kind) : [...hiddenKinds, kind],
     });
 
   return (
     <Dialog title="Layers" onDismiss={onClose} actions={<Button label="Done" onPress={onClose} />}>
-      <View>
-        {SAMPLE_TYPES.map((type) => (
-          <Row key={type}>
-            <View style={[styles.swatch, { backgroundColor: sampleTypeColors[type] }]} />
-            <View style={styles.switch}>
-              <SwitchRow
-                label={SAMPLE_TYPE_LABELS[type]}
-                value={!hiddenTypes.includes(type)}
-                onChange={(isVisible) => setTypeVisible(type, isVisible)}
-              />
-            </View>
-          </Row>
-        ))}
-        <View style={styles.section}>
-          <SwitchRow
-            label="Labels"
-            value={areLabelsVisible}
-            onChange={(value) => store.setState({ areLabelsVisible: value })}
-          />
-        </View>
+      <View style={styles.pinLayers}>
+        {(Object.keys(PIN_KIND_LABELS) as PinKind[])
+          .filter((kind) => kinds.has(kind))
+          .map((kind) => {
+            const { color, strokeColor } = getPinColors({ kind, isQc: false });
+            return (
+              <Row key={kind}>
+                <View style={[styles.swatch, { backgroundColor: color, borderColor: strokeColor }]} />
+                <View style={styles.switch}>
+                  <SwitchRow
+                    label={PIN_KIND_LABELS[kind]}
+                    value={!hiddenKinds.includes(kind)}
+                    onChange={(isVisible) => setKindVisible(kind, isVisible)}
+                  />
+                </View>
+              </Row>
+            );
+          })}
+        <SwitchRow
+          label="Labels"
+          value={areLabelsVisible}
+          onChange={(value) => store.setState({ areLabelsVisible: value })}
+        />
       </View>
+      <SiteMapChoices onChosen={onSiteMapChosen} />
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: 16, height: 16, borderRadius: 8 },
+  pinLayers: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  swatch: { width: 20, height: 20, borderRadius: 10, borderWidth: 2 },
   switch: { flex: 1 },
-  section: { borderTopWidth: 1, borderTopColor: colors.divider },
 });

@@ -14,7 +14,7 @@ export function PinLabelView({ label, fontSize }: { label: PinLabel; fontSize: n
         variant="tag"
         allowFontScaling={false}
         numberOfLines={1}
-        color={kind === 'name' ? colors.text : colors.textOnPrimary}
+        color={kind === 'count' ? colors.textOnPrimary : colors.text}
         style={kind === 'name' && [styles.name, { fontSize, lineHeight: height }]}
       >
         {text}

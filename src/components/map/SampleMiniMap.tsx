@@ -6,6 +6,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useBasemap } from '@/hooks/useBasemap';
 import { useSetting } from '@/hooks/useSetting';
 import { buildGridLines } from '@/services/map/coordinateGrid';
+import { convertSampleToPin } from '@/services/map/mapPins';
 import { buildGridOverlay, buildPinOverlay } from '@/services/map/overlays';
 import { MAX_ZOOM } from '@/services/map/projection';
 import { mapColors } from '@/theme/colors';
@@ -23,7 +24,7 @@ function MiniMap({ sample, size }: { sample: SamplePoint; size: ViewSize }): Rea
   const overlays = useMemo(
     () => [
       buildGridOverlay(buildGridLines({ ...camera, ...size }, coordFormat)),
-      buildPinOverlay([{ ...sample, members: [sample] }]),
+      buildPinOverlay([{ ...sample, members: [convertSampleToPin(sample)] }]),
     ],
     [camera, coordFormat, sample, size],
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { Touchable } from '@/components/common/Touchable';
@@ -19,9 +20,14 @@ import { MapCard, OffsetText } from './MapCard';
 interface SelectedSampleCardProps {
   sampleUuid: string;
   tracker: PositionTracker;
+  onGoTo: () => void;
 }
 
-export function SelectedSampleCard({ sampleUuid, tracker }: SelectedSampleCardProps): ReactElement | null {
+export function SelectedSampleCard({
+  sampleUuid,
+  tracker,
+  onGoTo,
+}: SelectedSampleCardProps): ReactElement | null {
   const navigation = useNavigation();
   const { repository } = useServices();
   const { data, errorMessage } = useQuery(
@@ -56,6 +62,7 @@ export function SelectedSampleCard({ sampleUuid, tracker }: SelectedSampleCardPr
         </View>
         <Icon name="chevron-right" />
       </Touchable>
+      <Button isCompact variant="secondary" icon="near-me" label="Go to" onPress={onGoTo} />
     </MapCard>
   );
 }

@@ -1,29 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/common/Banner';
+import { PlannedPointCard } from '@/components/plan/PlannedPointCard';
+import { BasemapBanner } from '@/components/siteMaps/BasemapBanner';
+import { SiteMapAttribution } from '@/components/siteMaps/SiteMapAttribution';
 import type { Basemap } from '@/hooks/useBasemap';
-import { useDialogs } from '@/hooks/useDialogs';
-import { useEnableLocation } from '@/hooks/useEnableLocation';
-import { useFirstFix } from '@/hooks/useFirstFix';
-import { useIsConnected } from '@/hooks/useIsConnected';
+import { useFixOnce } from '@/hooks/useFixOnce';
 import { useMapCamera } from '@/hooks/useMapCamera';
 import { useMapPins } from '@/hooks/useMapPins';
 import { useSetting } from '@/hooks/useSetting';
 import type { PositionTracker } from '@/services/location/positionTracker';
-import { isBasemapUnavailable } from '@/services/map/basemap';
 import { buildGridLines } from '@/services/map/coordinateGrid';
+import { isPlannedPin } from '@/services/map/mapPins';
 import { buildGridOverlay } from '@/services/map/overlays';
 import type { MapStore } from '@/stores/mapStore';
 import { contentColumn, floatingShadow, spacing } from '@/theme/metrics';
 import type { Coordinates } from '@/types/geo.types';
-import type { ViewSize } from '@/types/map.types';
-import type { SamplePoint } from '@/types/sample.types';
+import type { MapPin, ViewSize } from '@/types/map.types';
 
-import { LayersDialog } from './LayersDialog';
-import { MapButton } from './MapButton';
+import { MapButtons } from './MapButtons';
 import { MapCanvas } from './MapCanvas';
 import { MapScale } from './MapScale';
 import { SelectedSampleCard } from './SelectedSampleCard';
@@ -33,9 +30,11 @@ const GRID_MARGIN_RATIO = 1;
 
 interface SurveyMapProps {
   projectId: string;
-  points: SamplePoint[];
+  pins: MapPin[];
   /** A new object moves the camera to it. */
   focus: Coordinates | undefined;
+  /** The pin that "Go to" leads to. */
+  target: MapPin | undefined;
   size: ViewSize;
   basemap: Basemap;
   store: MapStore;
@@ -44,107 +43,103 @@ interface SurveyMapProps {
 
 export function SurveyMap({
   projectId,
-  points,
+  pins,
   focus,
+  target,
   size,
   basemap,
   store,
   tracker,
 }: SurveyMapProps): ReactElement {
-  const navigation = useNavigation();
-  const { showDialog, showMessage } = useDialogs();
-  const enableLocation = useEnableLocation(tracker);
-  const isConnected = useIsConnected();
   const coordFormat = useSetting('coordFormat');
-  const hiddenTypes = useStore(store, (state) => state.hiddenTypes);
-
-  // With nothing to frame, the map goes to the user.
-  const firstFix = useFirstFix(tracker, points.length === 0);
-  const visiblePoints = useMemo(
-    () => points.filter(({ type }) => !hiddenTypes.includes(type)),
-    [hiddenTypes, points],
+  const hiddenKinds = useStore(store, (state) => state.hiddenKinds);
+  const visiblePins = useMemo(
+    () => pins.filter(({ kind }) => !hiddenKinds.includes(kind)),
+    [hiddenKinds, pins],
   );
-  const { mapRef, viewport, ...camera } = useMapCamera(store, size, points, focus ?? firstFix);
-  const pins = useMapPins({ store, points: visiblePoints, viewport, moveCamera: camera.moveCamera });
+  const { mapRef, ...camera } = useMapCamera(store, size, pins, focus);
+  const { viewport } = camera;
+  const { overlays, markers, selectedPoint, handleTap } = useMapPins({
+    store,
+    points: visiblePins,
+    viewport,
+    moveCamera: camera.moveCamera,
+  });
   const gridLines = useMemo(
     () => buildGridLines(viewport, coordFormat, GRID_MARGIN_RATIO),
     [coordFormat, viewport],
   );
   const gridOverlay = useMemo(() => buildGridOverlay(gridLines), [gridLines]);
 
-  function showUserPosition(): void {
-    const { fix, access } = tracker.store.getState();
-    if (access === 'undetermined' || access === 'denied' || access === 'disabled') enableLocation();
-    else if (fix) camera.showPosition(fix);
-    else showMessage('No position yet', 'Stand under open sky. The first fix can take a minute.');
-  }
+  // With nothing to frame, the map goes to the user.
+  useFixOnce(tracker, pins.length === 0 ? projectId : null, camera.showPosition);
+  // The guidance panel shortens the view, so the route is framed again for the new height.
+  useFixOnce(tracker, target ? `${target.id}/${size.height}` : null, (fix) =>
+    camera.showAll([fix, target ?? fix]),
+  );
+
+  const startGuidance = (): void =>
+    store.setState(({ selectedId }) => ({ targetId: selectedId, selectedId: null }));
 
   return (
     <>
       <MapCanvas
         ref={mapRef}
         tracker={tracker}
+        target={target}
         mapStyle={basemap.mapStyle}
         initialCamera={camera.initialCamera}
         gridOverlay={gridOverlay}
-        pinOverlays={pins.overlays}
-        markers={pins.markers}
+        pinOverlays={overlays}
+        markers={markers}
         onCameraMove={camera.onCameraMove}
         onCameraIdle={camera.onCameraIdle}
-        onPress={pins.handleTap}
+        onPress={handleTap}
       />
       <MapScale store={store} restingViewport={viewport} gridLines={gridLines} />
-      <View style={styles.controls}>
-        <MapButton
-          icon="layers"
-          label="Layers"
-          onPress={() => showDialog((close) => <LayersDialog store={store} onClose={close} />)}
-        />
-        <View style={styles.banners}>
-          {isBasemapUnavailable({ ...basemap, isConnected }, viewport) && (
-            <Banner icon="cloud-off" message="Basemap unavailable offline" style={floatingShadow} />
-          )}
-          {points.length === 0 && (
-            <Banner
-              severity="info"
-              message="No samples yet. Tap the orange button to add one."
-              style={floatingShadow}
-            />
-          )}
-        </View>
-        <View style={styles.buttonColumn}>
-          <MapButton
-            isMain
-            icon="add-location"
-            label="Add Sample"
-            onPress={() => navigation.navigate('Capture', { projectId })}
+      <View style={styles.attribution}>
+        <SiteMapAttribution basemap={basemap} />
+      </View>
+      <MapButtons {...{ projectId, pins, camera, store, tracker }}>
+        <BasemapBanner basemap={basemap} viewport={viewport} />
+        {pins.length === 0 && (
+          <Banner
+            severity="info"
+            message="No samples yet. Tap the orange button to add one."
+            style={floatingShadow}
           />
-          <MapButton icon="my-location" label="Go to my position" onPress={showUserPosition} />
-          <MapButton icon="zoom-out-map" label="Fit all" onPress={() => camera.showAll(visiblePoints)} />
+        )}
+      </MapButtons>
+      {selectedPoint && (
+        <View style={styles.cardSlot}>
+          <View style={contentColumn}>
+            {isPlannedPin(selectedPoint) ? (
+              <PlannedPointCard
+                projectId={projectId}
+                pin={selectedPoint}
+                tracker={tracker}
+                onGoTo={startGuidance}
+              />
+            ) : (
+              <SelectedSampleCard sampleUuid={selectedPoint.id} tracker={tracker} onGoTo={startGuidance} />
+            )}
+          </View>
         </View>
-      </View>
-      <View style={styles.cardSlot}>
-        <View style={contentColumn}>
-          {pins.selectedPoint && <SelectedSampleCard sampleUuid={pins.selectedPoint.id} tracker={tracker} />}
-        </View>
-      </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {
+  // Right of the scale bar, above the longitude labels.
+  attribution: {
     position: 'absolute',
-    top: spacing.md,
-    left: spacing.md,
-    right: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
+    left: 132,
+    right: spacing.xs,
+    bottom: 22,
+    alignItems: 'flex-end',
+    pointerEvents: 'none',
   },
-  banners: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
-  buttonColumn: { gap: spacing.sm },
   // Above the scale bar and the longitude labels.
   cardSlot: {
     position: 'absolute',

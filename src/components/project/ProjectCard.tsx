@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
+import { describePlanProgress } from '@/services/plan/plannedPoints';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import type { ProjectOverview } from '@/types/project.types';
@@ -20,6 +21,7 @@ interface ProjectCardProps {
 }
 
 export function ProjectCard({ project, onPress, onMenuPress }: ProjectCardProps): ReactElement {
+  const planProgress = describePlanProgress(project);
   return (
     <Card tone="onPrimary" style={styles.card}>
       <Touchable onPress={onPress} style={styles.body}>
@@ -36,6 +38,11 @@ export function ProjectCard({ project, onPress, onMenuPress }: ProjectCardProps)
           <AppText variant="secondary" color={colors.textOnPrimaryMuted}>
             {formatCount(project.sampleCount, 'sample')} · {formatDay(project.updatedAt)}
           </AppText>
+          {planProgress !== null && (
+            <AppText variant="secondary" color={colors.highlight}>
+              {planProgress}
+            </AppText>
+          )}
         </View>
       </Touchable>
       <IconButton

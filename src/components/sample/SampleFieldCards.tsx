@@ -60,6 +60,7 @@ export function SampleFieldCards({ detail: { sample, photos } }: { detail: Sampl
       <RowsCard
         title="Sampling"
         rows={[
+          ['Planned point', sample.plannedId],
           ['Location ID', sample.locationId],
           ['Depth', formatDepthInterval(sample)],
           ['Duplicate of', sample.originalSampleId],

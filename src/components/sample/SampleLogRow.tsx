@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
 import { Row } from '@/components/common/Row';
-import { Touchable } from '@/components/common/Touchable';
 import { useSetting } from '@/hooks/useSetting';
 import { formatAccuracy, isAccuracyLow } from '@/services/location/fixRules';
 import { formatDepthInterval } from '@/services/samples/depths';
 import { colors } from '@/theme/colors';
-import { contentColumn, spacing } from '@/theme/metrics';
 import type { SampleLogEntry } from '@/types/sample.types';
 import { formatCoordinates } from '@/utils/coordinateFormat';
 import { formatDay, formatTimeOfDay } from '@/utils/displayTime';
@@ -40,7 +39,7 @@ export const SampleLogRow = memo(function SampleLogRow({
     .filter(Boolean)
     .join(' · ');
   return (
-    <Touchable onPress={() => onSelect(entry.id)} style={styles.row}>
+    <ListRow onPress={() => onSelect(entry.id)}>
       <SampleCover type={entry.type} fileUri={entry.coverFileUri} />
       <View style={styles.body}>
         <Row>
@@ -76,22 +75,11 @@ export const SampleLogRow = memo(function SampleLogRow({
           )}
         </Row>
       </View>
-    </Touchable>
+    </ListRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    ...contentColumn,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    backgroundColor: colors.surface,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
   body: { flex: 1, gap: 2 },
   summary: { fontSize: 15 },
   footer: { flexWrap: 'wrap', rowGap: 0 },

@@ -62,6 +62,7 @@ function buildMergeSteps(
     records: {
       samples: [...replacements.map(({ sample }) => sample), ...plan.newSamples],
       photos: [...replacements.flatMap(({ photos }) => photos), ...plan.newPhotos],
+      plannedPoints: plan.newPlannedPoints,
     },
     newFiles: plan.newPhotos.map(keepFileName),
     repairedFiles: plan.repairedPhotos.map(keepFileName),
@@ -88,6 +89,7 @@ function buildSeparateSteps({ device }: ServiceContext, manifest: BackupManifest
         projectId,
         originalUuid: sample.originalUuid && getNewId(sample.originalUuid),
       })),
+      plannedPoints: manifest.plannedPoints.map((point) => ({ ...point, id: getNewId(point.id), projectId })),
       photos: manifest.photos.map((photo) => {
         const id = getNewId(photo.id);
         return { ...photo, id, sampleId: getNewId(photo.sampleId), fileUri: getPhotoPath(id) };

@@ -1,6 +1,7 @@
 import { buf as computeCrc32 } from 'crc-32';
 
 import type { Photo } from '@/types/photo.types';
+import type { PlannedPoint } from '@/types/plan.types';
 import type { Project } from '@/types/project.types';
 import type { Sample } from '@/types/sample.types';
 
@@ -20,6 +21,8 @@ export interface BackupManifest {
   samples: Sample[];
   /** Each `fileUri` is also the photo's entry name. */
   photos: Photo[];
+  /** The whole plan, in every part. */
+  plannedPoints: PlannedPoint[];
 }
 
 /** CRC-32 as eight hexadecimal digits. */

@@ -95,11 +95,12 @@ export async function createBackup(
   maxPartBytes?: number,
 ): Promise<Backup> {
   const createdAt = new Date();
-  const [{ lastBackupAt, ...project }, samples, storedPhotos] = await context.runExclusive(() =>
+  const [{ lastBackupAt, ...project }, samples, storedPhotos, planEntries] = await context.runExclusive(() =>
     Promise.all([
       requireRecord(context, 'projects', projectId),
       context.repository.listSamples(projectId),
       context.repository.listProjectPhotos(projectId),
+      context.repository.listPlannedPoints(projectId),
     ]),
   );
   const intactPhotos = await listIntactPhotos(context, storedPhotos, control.signal);
@@ -123,6 +124,7 @@ export async function createBackup(
         project,
         samples: partSamples,
         photos: partSamples.flatMap(getPhotos),
+        plannedPoints: planEntries.map(({ sampleUuid, ...point }) => point),
       }),
   });
 

@@ -69,6 +69,9 @@ const manifestSchema: z.ZodType<BackupManifest> = z.object({
       updatedAt: time,
     }),
   ),
+  plannedPoints: z.array(
+    z.object({ id, projectId: id, pointId: z.string().min(1), ...coordinates, skipReason: optionalText }),
+  ),
   photos: z.array(
     z.object({
       id,
@@ -97,7 +100,7 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-function checkReferences({ project, samples, photos }: BackupManifest): void {
+function checkReferences({ project, samples, photos, plannedPoints }: BackupManifest): void {
   if (photos.some((photo) => photo.fileUri !== getPhotoPath(photo.id)))
     throw new BackupRefusedError('unsafePath');
   const sampleUuids = new Set(samples.map((sample) => sample.id));
@@ -105,7 +108,8 @@ function checkReferences({ project, samples, photos }: BackupManifest): void {
     sampleUuids.size === samples.length &&
     new Set(samples.map((sample) => normalizeKey(sample.sampleId))).size === samples.length &&
     new Set(photos.map((photo) => photo.id)).size === photos.length &&
-    samples.every((sample) => sample.projectId === project.id) &&
+    new Set(plannedPoints.map((point) => normalizeKey(point.pointId))).size === plannedPoints.length &&
+    [...samples, ...plannedPoints].every((record) => record.projectId === project.id) &&
     photos.every((photo) => sampleUuids.has(photo.sampleId));
   if (!isConsistent)
     throw new BackupRefusedError('damaged', { detail: 'Its records contradict each other.' });

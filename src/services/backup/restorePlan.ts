@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createEventLoopYielder } from '@/services/archive/eventLoop';
 import type { ServiceContext } from '@/services/serviceContext';
 import type { Photo } from '@/types/photo.types';
+import type { PlannedPoint } from '@/types/plan.types';
 import type { Project } from '@/types/project.types';
 import type { Sample } from '@/types/sample.types';
 import { groupByKey } from '@/utils/arrays';
@@ -36,6 +37,8 @@ export interface RestorePlan {
   /** Stored photos whose files are missing and that the backup has. */
   repairedPhotos: Photo[];
   conflicts: SampleConflict[];
+  /** Matched by ID rather than UUID, because a plan that is imported again gets new UUIDs. */
+  newPlannedPoints: PlannedPoint[];
 }
 
 function areVersionsEqual({ stored, backup }: SampleConflict): boolean {
@@ -69,6 +72,10 @@ export async function planRestore(context: ServiceContext, { manifest }: StagedB
   const sharedPhotos = manifest.photos.filter((photo) => storedPhotosById.has(photo.id));
   const sharedPhotosBySample = groupByKey(sharedPhotos, (photo) => photo.sampleId);
 
+  const plannedKeys = new Set(
+    (await repository.listPlannedPoints(projectId)).map((point) => normalizeKey(point.pointId)),
+  );
+
   const versionPairs = manifest.samples.flatMap((sample) => {
     const storedSample = storedSamplesById.get(sample.id);
     if (!storedSample) return [];
@@ -84,6 +91,7 @@ export async function planRestore(context: ServiceContext, { manifest }: StagedB
     newPhotos: manifest.photos.filter((photo) => !storedPhotosById.has(photo.id)),
     repairedPhotos: await listPhotosWithoutFiles(context, sharedPhotos),
     conflicts: versionPairs.filter((pair) => !areVersionsEqual(pair)),
+    newPlannedPoints: manifest.plannedPoints.filter((point) => !plannedKeys.has(normalizeKey(point.pointId))),
   };
 }
 

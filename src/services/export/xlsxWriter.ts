@@ -6,6 +6,7 @@ import type { ServiceContext } from '@/services/serviceContext';
 import type { ExportTask } from '@/types/export.types';
 
 import { PHOTO_FIELDS } from './exportFields';
+import { addPlanSheet } from './planSheet';
 import { mapSampleBatches } from './sampleBatches';
 import { addSheet } from './xlsxSheet';
 
@@ -33,6 +34,7 @@ async function buildWorkbook(task: ExportTask): Promise<Workbook> {
 
 export async function writeXlsx(context: ServiceContext, task: ExportTask): Promise<void> {
   const workbook = await buildWorkbook(task);
+  await addPlanSheet(context, workbook, task);
   task.onProgress({ stage: 'finishing' });
   // writeBuffer cannot be paused, so the screen renders the stage first.
   await yieldToEventLoop();

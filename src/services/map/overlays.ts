@@ -3,12 +3,12 @@ import type { Feature, Geometry, Position } from 'geojson';
 import { colors, mapColors, sampleTypeColors } from '@/theme/colors';
 import type { Coordinates } from '@/types/geo.types';
 import type { PositionFix } from '@/types/location.types';
-import type { MapOverlay, OverlayLayer } from '@/types/map.types';
-import type { SamplePoint } from '@/types/sample.types';
+import type { MapOverlay, MapPin, OverlayLayer } from '@/types/map.types';
 import { moveCoordinates, wrapLongitude } from '@/utils/geometry';
 
 import type { PinGroup } from './clustering';
 import type { GridLine } from './coordinateGrid';
+import { isPlannedPin } from './mapPins';
 
 const PIN_RADIUS = 8;
 const PIN_STROKE_WIDTH = 2;
@@ -50,12 +50,22 @@ const PIN_LAYER: LayerStyle = {
   },
 };
 
-function toPinFeature(point: SamplePoint): Feature {
-  return toPointFeature(point, {
-    radius: PIN_RADIUS,
-    color: sampleTypeColors[point.type],
-    strokeColor: point.qcRole === 'primary' ? colors.surface : colors.highlight,
-  });
+export function getPinColors({ kind, isQc }: Pick<MapPin, 'kind' | 'isQc'>): {
+  color: string;
+  strokeColor: string;
+} {
+  if (kind === 'pending') return { color: colors.surface, strokeColor: colors.primary };
+  if (kind === 'skipped') return { color: colors.divider, strokeColor: colors.inputBorder };
+  return { color: sampleTypeColors[kind], strokeColor: isQc ? colors.highlight : colors.surface };
+}
+
+function toGroupFeature(group: PinGroup<MapPin>): Feature {
+  const { members } = group;
+  if (members.length === 1) return toPointFeature(group, { radius: PIN_RADIUS, ...getPinColors(members[0]) });
+  const clusterColors = members.every(isPlannedPin)
+    ? getPinColors({ kind: 'pending', isQc: false })
+    : { color: colors.primary, strokeColor: colors.surface };
+  return toPointFeature(group, { radius: getClusterRadius(members.length), ...clusterColors });
 }
 
 export function getClusterRadius(memberCount: number): number {
@@ -73,18 +83,20 @@ export function buildGridOverlay(lines: GridLine[]): MapOverlay {
 
 const createPinOverlay = defineOverlay('pins', [PIN_LAYER]);
 
-export function buildPinOverlay(groups: PinGroup<SamplePoint>[]): MapOverlay {
-  return createPinOverlay(
-    groups.map((group) =>
-      group.members.length === 1
-        ? toPinFeature(group.members[0])
-        : toPointFeature(group, {
-            radius: getClusterRadius(group.members.length),
-            color: colors.primary,
-            strokeColor: colors.surface,
-          }),
-    ),
-  );
+export function buildPinOverlay(groups: PinGroup<MapPin>[]): MapOverlay {
+  return createPinOverlay(groups.map(toGroupFeature));
+}
+
+const createGuidanceOverlay = defineOverlay('guidance', [
+  { type: 'line', paint: { 'line-color': colors.surface, 'line-width': 6 } },
+  { type: 'line', paint: { 'line-color': colors.controlSelected, 'line-width': 3 } },
+]);
+
+export function buildGuidanceOverlay(from: Coordinates | null, to: Coordinates | undefined): MapOverlay {
+  if (!from || !to) return createGuidanceOverlay([]);
+  return createGuidanceOverlay([
+    toFeature({ type: 'LineString', coordinates: [toPosition(from), toPositionNear(from, to)] }),
+  ]);
 }
 
 const createSelectionOverlay = defineOverlay('selection', [

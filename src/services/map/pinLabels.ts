@@ -1,9 +1,9 @@
 import type { Coordinates } from '@/types/geo.types';
-import type { MapViewport, ScreenPoint, ViewSize } from '@/types/map.types';
-import type { SamplePoint } from '@/types/sample.types';
+import type { MapPin, MapViewport, ScreenPoint, ViewSize } from '@/types/map.types';
 
 import type { PinGroup } from './clustering';
 import { isInsideView, placeLabels } from './labelPlacement';
+import { isPlannedPin } from './mapPins';
 import { PIN_OUTER_RADIUS, getClusterRadius } from './overlays';
 import { measureScreenDistance, projectToScreen } from './projection';
 
@@ -12,14 +12,11 @@ export const MAX_PIN_LABEL_COUNT = 60;
 
 export interface PinLabel extends ViewSize {
   id: string;
-  kind: 'count' | 'name';
+  /** A cluster of planned points alone is hollow, so its count is dark. */
+  kind: 'count' | 'hollowCount' | 'name';
   text: string;
   coordinates: Coordinates;
   offset: ScreenPoint;
-}
-
-export function getPinName({ sampleId, qcRole }: SamplePoint): string {
-  return qcRole === 'primary' ? sampleId : `${sampleId} (${qcRole})`;
 }
 
 interface LabelOptions {
@@ -30,7 +27,7 @@ interface LabelOptions {
 
 /** The counts of the clusters in view, then as many sample IDs as fit: the selected one first, then from the centre out. */
 export function buildPinLabels(
-  groups: PinGroup<SamplePoint>[],
+  groups: PinGroup<MapPin>[],
   viewport: MapViewport,
   { fontSize, areNamesVisible, selectedId }: LabelOptions,
 ): PinLabel[] {
@@ -39,7 +36,7 @@ export function buildPinLabels(
     .map((group) => {
       const point = projectToScreen(viewport, group);
       const priority = group.id === selectedId ? -1 : measureScreenDistance(point, viewCenter);
-      return { group, point, priority, text: getPinName(group.members[0]) };
+      return { group, point, priority, text: group.members[0].name };
     })
     .filter(({ point }) => isInsideView(point, viewport))
     .sort((first, second) => first.priority - second.priority);
@@ -52,7 +49,7 @@ export function buildPinLabels(
       const text = String(group.members.length);
       return {
         id: `count-${group.id}`,
-        kind: 'count',
+        kind: group.members.every(isPlannedPin) ? 'hollowCount' : 'count',
         text,
         coordinates: group,
         offset: { x: 0, y: 0 },

@@ -23,6 +23,16 @@ export async function createCopiedForm(context: ServiceContext, sourceUuid: stri
   };
 }
 
+/** "Sample here": the planned point's ID, and nothing of its position. */
+export async function createPlannedForm(
+  context: ServiceContext,
+  projectId: string,
+  plannedId: string,
+): Promise<SampleForm> {
+  const form = await createCaptureForm(context, projectId);
+  return { ...form, plannedId, texts: { ...form.texts, sampleId: plannedId } };
+}
+
 /** "Save and next": the next ID and the same type. A form with a copied position is followed by another. */
 export async function createNextForm(context: ServiceContext, savedForm: SampleForm): Promise<SampleForm> {
   if (savedForm.copiedFromSampleId !== null) return createCopiedForm(context, savedForm.sampleUuid);

@@ -62,6 +62,10 @@ const SCHEMA_VERSION_1 = `
   CREATE INDEX samplesByNaturalOrder ON samples (projectId, sortKey, id);
   CREATE INDEX samplesByPlannedPoint ON samples (projectId, planKey, capturedAt, id);
   CREATE INDEX samplesByLocation ON samples (projectId, locationKey, capturedAt, id) WHERE locationKey IS NOT NULL;
+  CREATE INDEX samplesByLithology ON samples (projectId, lithology) WHERE lithology IS NOT NULL;
+  CREATE INDEX samplesByColour ON samples (projectId, colour) WHERE colour IS NOT NULL;
+  CREATE INDEX samplesByMoisture ON samples (projectId, moisture) WHERE moisture IS NOT NULL;
+  CREATE INDEX samplesByCondition ON samples (projectId, condition) WHERE condition IS NOT NULL;
 
   CREATE TABLE photos (
     id TEXT PRIMARY KEY NOT NULL,
@@ -136,6 +140,14 @@ const SCHEMA_VERSION_1 = `
 /** The script at index n upgrades `user_version` n to n + 1. A released script is never edited. */
 export const MIGRATIONS: readonly string[] = [SCHEMA_VERSION_1];
 
+// The 32 MB cache holds a project of 10,000 samples, which a search reads whole; the default is 2 MB.
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -32768;
+`;
+
 export class NewerDatabaseError extends UserFacingError {
   constructor() {
     super('Your samples were saved by a newer version of Lithopin. Update the app to open them.');
@@ -151,9 +163,7 @@ export async function prepareDatabase(
   const schemaVersion = versionRow?.user_version ?? 0;
   if (schemaVersion > migrations.length) throw new NewerDatabaseError();
 
-  await connection.executeScript(
-    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
-  );
+  await connection.executeScript(CONNECTION_SETTINGS);
   if (schemaVersion === migrations.length) return;
 
   await runInTransaction(connection, async () => {

@@ -131,10 +131,13 @@ export function createSqlRepository(
       selectRecords('samples', 'WHERE projectId = ? ORDER BY capturedAt, id', [projectId]),
 
     listSamplePoints(projectId, limit) {
-      const sql = 'SELECT id, sampleId, type, qcRole, lat, lon FROM samples WHERE projectId = ?';
-      return limit === undefined
-        ? queryRows(sql, [projectId])
-        : queryRows(`${sql} ORDER BY id LIMIT ?`, [projectId, limit]);
+      const sql = 'SELECT id, sampleId, type, qcRole, lat, lon FROM samples';
+      if (limit === undefined) return queryRows(`${sql} WHERE projectId = ?`, [projectId]);
+      // The subquery reads only an index.
+      return queryRows(
+        `${sql} WHERE id IN (SELECT id FROM samples WHERE projectId = ? ORDER BY id LIMIT ?)`,
+        [projectId, limit],
+      );
     },
 
     listSampleLog(query) {

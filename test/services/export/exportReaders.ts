@@ -121,5 +121,10 @@ export function readXlsx(bytes) {
   }
 
   const sheetNames = findElements(readPart('workbook'), 'sheet').map((sheet) => sheet.getAttribute('name'));
-  return { sheetNames, samples: readSheet(1), photos: readSheet(2) };
+  return {
+    sheetNames,
+    samples: readSheet(1),
+    photos: readSheet(2),
+    plan: sheetNames.includes('Plan') ? readSheet(3) : undefined,
+  };
 }

@@ -4,6 +4,7 @@ import { isBasemapUnavailable, prepareWorldTiles } from '@/services/map/basemap'
 import { buildMapStyle } from '@/services/map/mapStyle';
 import {
   buildGridOverlay,
+  buildGuidanceOverlay,
   buildPinOverlay,
   buildSelectionOverlay,
   buildUserOverlay,
@@ -23,6 +24,7 @@ test.each([TILES_URL, null])(
     const overlays = [
       buildGridOverlay([]),
       buildUserOverlay(buildFix(), false),
+      buildGuidanceOverlay(buildFix(), buildFix()),
       buildPinOverlay([]),
       buildSelectionOverlay(undefined),
     ];

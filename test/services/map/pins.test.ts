@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { groupPins } from '@/services/map/clustering';
+import { convertSampleToPin } from '@/services/map/mapPins';
 import { MAX_PIN_LABEL_COUNT, buildPinLabels } from '@/services/map/pinLabels';
 import { resolveTap } from '@/services/map/pinSelection';
 import { projectToScreen } from '@/services/map/projection';
@@ -15,7 +16,7 @@ const buildViewport = (zoom) => ({ center: CENTER, zoom, width: 390, height: 700
 
 function buildPoint(index, eastM, northM, sampleId = `SS-${index}`) {
   const [lat, lon] = [CENTER.lat + northM * DEGREES_PER_METRE, CENTER.lon + eastM * DEGREES_PER_METRE];
-  return { id: String(index), sampleId, type: 'soil', qcRole: 'primary', lat, lon };
+  return convertSampleToPin({ id: String(index), sampleId, type: 'soil', qcRole: 'primary', lat, lon });
 }
 
 function tapAt(points, zoom, coordinates) {
@@ -70,7 +71,10 @@ describe('with 10,000 samples', () => {
 
 test('the label of a QC sample names its role', () => {
   const viewport = buildViewport(17);
-  const groups = groupPins([{ ...buildPoint(1, 0, 0), qcRole: 'blank' }], viewport);
+  const groups = groupPins(
+    [convertSampleToPin({ ...CENTER, id: '1', sampleId: 'SS-1', type: 'soil', qcRole: 'blank' })],
+    viewport,
+  );
 
   expect(buildPinLabels(groups, viewport, LABEL_OPTIONS)).toMatchObject([{ text: 'SS-1 (blank)' }]);
 });

@@ -1,5 +1,5 @@
 import { createMemoryRepository } from '../../fakes/memoryRepository';
-import { buildPhoto, buildProject, buildSample } from '../../support/builders';
+import { buildPhoto, buildPlannedPoint, buildProject, buildSample } from '../../support/builders';
 import { createRepositoryOn, createSqlDatabase } from '../../support/sqlRepository';
 
 describe.each([
@@ -200,6 +200,30 @@ describe.each([
     await repository.applyChanges({ remove: { samples: [older.id] } });
 
     expect(await repository.listRecords('drafts')).toEqual([captureDraft]);
+  });
+
+  test('matches a planned point with the sample taken for it, or else the one with its ID', async () => {
+    const plannedPoints = ['P-1', 'é-1', 'a_b'].map((pointId) => buildPlannedPoint(project.id, { pointId }));
+
+    await repository.applyChanges({ save: { plannedPoints, samples: [{ ...newer, plannedId: 'P-1' }] } });
+
+    const sampleUuids = [newer.id, older.id, null];
+    expect(await repository.listPlannedPoints(project.id)).toEqual(
+      expect.arrayContaining(
+        plannedPoints.map((point, index) => ({ ...point, sampleUuid: sampleUuids[index] })),
+      ),
+    );
+    expect(await repository.getProjectSummary(project.id)).toMatchObject({
+      sampleCount: 2,
+      plannedCount: 3,
+      sampledPlannedCount: 2,
+    });
+  });
+
+  test('lists the IDs that samples and planned points use', async () => {
+    await repository.applyChanges({ save: { plannedPoints: [buildPlannedPoint(project.id)] } });
+
+    expect(await repository.listUsedIdKeys(project.id, ['A_B', 'SS-001', 'p-1'])).toEqual(['a_b', 'p-1']);
   });
 
   test('merges settings', async () => {

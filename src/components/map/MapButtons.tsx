@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDialogs } from '@/hooks/useDialogs';
+import { useEnableLocation } from '@/hooks/useEnableLocation';
+import type { MapCameraControls } from '@/hooks/useMapCamera';
+import type { PositionTracker } from '@/services/location/positionTracker';
+import { isWithinBounds } from '@/services/map/projection';
+import type { MapStore } from '@/stores/mapStore';
+import { spacing } from '@/theme/metrics';
+import type { Bounds, MapPin } from '@/types/map.types';
+
+import { LayersDialog } from './LayersDialog';
+import { MapButton } from './MapButton';
+
+interface MapButtonsProps {
+  projectId: string;
+  pins: MapPin[];
+  camera: Pick<MapCameraControls, 'viewport' | 'showAll' | 'showPosition'>;
+  store: MapStore;
+  tracker: PositionTracker;
+  /** Banners, between the two columns of buttons. */
+  children: ReactNode;
+}
+
+export function MapButtons({
+  projectId,
+  pins,
+  camera,
+  store,
+  tracker,
+  children,
+}: MapButtonsProps): ReactElement {
+  const navigation = useNavigation();
+  const { showDialog, showMessage } = useDialogs();
+  const enableLocation = useEnableLocation(tracker);
+
+  function showUserPosition(): void {
+    const { fix, access } = tracker.store.getState();
+    if (access === 'undetermined' || access === 'denied' || access === 'disabled') enableLocation();
+    else if (fix) camera.showPosition(fix);
+    else showMessage('No position yet', 'Stand under open sky. The first fix can take a minute.');
+  }
+
+  function showSiteMap(bounds: Bounds): void {
+    const { west, south, east, north } = bounds;
+    if (isWithinBounds(camera.viewport.center, bounds)) return;
+    camera.showAll([
+      { lat: south, lon: west },
+      { lat: north, lon: east },
+    ]);
+  }
+
+  const showLayers = (): void =>
+    showDialog((close) => (
+      <LayersDialog
+        store={store}
+        kinds={new Set(pins.map((pin) => pin.kind))}
+        onSiteMapChosen={showSiteMap}
+        onClose={close}
+      />
+    ));
+  const showAllPins = (): void =>
+    camera.showAll(pins.filter((pin) => !store.getState().hiddenKinds.includes(pin.kind)));
+
+  return (
+    <View style={styles.controls}>
+      <MapButton icon="layers" label="Layers" onPress={showLayers} />
+      <View style={styles.banners}>{children}</View>
+      <View style={styles.buttonColumn}>
+        <MapButton
+          isMain
+          icon="add-location"
+          label="Add Sample"
+          onPress={() => navigation.navigate('Capture', { projectId })}
+        />
+        <MapButton icon="my-location" label="Go to my position" onPress={showUserPosition} />
+        <MapButton icon="zoom-out-map" label="Fit all" onPress={showAllPins} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  banners: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  buttonColumn: { gap: spacing.sm },
+});
