@@ -24,7 +24,7 @@ export function createFileStorage(blobStore: BlobStore): FileStorage {
     readFile: async (path) => new Uint8Array(await blobStore.getBlob(path).arrayBuffer()),
 
     async openReader(path): Promise<FileReader> {
-      if (getScenario('tiles') === 'unreadable' && path.endsWith('.pmtiles')) {
+      if (getScenario('tiles') === 'unreadable' && /\.(mb|pm)tiles$/.test(path)) {
         throw new Error(`EIO: input/output error: ${path}`);
       }
       const blob = blobStore.getBlob(path);

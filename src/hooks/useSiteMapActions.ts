@@ -1,4 +1,5 @@
 import { useServices } from '@/contexts/ServicesContext';
+import { importSiteMap } from '@/services/siteMaps/importSiteMap';
 import { deleteSiteMap } from '@/services/siteMaps/siteMaps';
 import type { SiteMap } from '@/types/siteMap.types';
 import { formatByteSize } from '@/utils/text';
@@ -32,7 +33,6 @@ export function useSiteMapActions(onChosen?: (siteMap: SiteMap) => void): SiteMa
   async function pickAndImport(): Promise<void> {
     const pickedDocument = await services.documentPicker.pickDocument();
     if (!pickedDocument) return;
-    const { importSiteMap } = await import('@/services/siteMaps/importSiteMap');
     const siteMap = await runJob('Adding the map…', () => importSiteMap(services, pickedDocument), {
       isCancellable: false,
     });

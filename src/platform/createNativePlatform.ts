@@ -16,12 +16,14 @@ import { NativeMapRenderer } from './NativeMapRenderer';
 import { createNetworkMonitor } from './networkMonitor';
 import { pdfRenderer } from './pdfRenderer';
 import { photoPicker } from './photoPicker';
+import { openReadOnlyDatabase } from './readOnlyDatabase';
 import { openSqliteConnection } from './sqliteConnection';
 
 export function createNativePlatform(): PlatformServices {
   return {
     repository: createSqlRepository(openSqliteConnection),
     fileStorage,
+    openReadOnlyDatabase,
     geolocation,
     photoPicker,
     documentPicker,

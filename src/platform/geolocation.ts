@@ -33,6 +33,13 @@ function toPositionReading({ coords, timestamp }: Location.LocationObject): Posi
   };
 }
 
+function toTrueHeading({ trueHeading }: Location.LocationHeadingObject): number | null {
+  // -1 until the system knows a position, from which it takes the magnetic declination.
+  if (trueHeading === -1) return null;
+  // Android adds a westerly declination without wrapping, so other negative values are real headings.
+  return (trueHeading + 360) % 360;
+}
+
 export const geolocation: GeolocationClient = {
   getPermission: async () => toLocationPermission(await Location.getForegroundPermissionsAsync()),
 
@@ -50,10 +57,7 @@ export const geolocation: GeolocationClient = {
   },
 
   async watchHeading(onHeading) {
-    // trueHeading is -1 until the system knows a position, from which it takes the magnetic declination.
-    const subscription = await Location.watchHeadingAsync(({ trueHeading }) =>
-      onHeading(trueHeading === -1 ? null : trueHeading),
-    );
+    const subscription = await Location.watchHeadingAsync((heading) => onHeading(toTrueHeading(heading)));
     return () => subscription.remove();
   },
 };

@@ -5,7 +5,7 @@ import type { Coordinates } from './geo.types';
 import type { LocationPermission, PositionReading } from './location.types';
 import type { MapRendererProps } from './map.types';
 import type { ImageSize, PhotoPickResult, PickedPhoto } from './photo.types';
-import type { SurveyRepository } from './repository.types';
+import type { SqlConnection, SurveyRepository } from './repository.types';
 
 export type Unsubscribe = () => void;
 
@@ -43,6 +43,8 @@ export interface DocumentPicker {
   /** Offers files of every type, since providers report unreliable MIME types. Null when the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;
 }
+
+export type ReadOnlyDatabase = Pick<SqlConnection, 'executeQuery' | 'close'>;
 
 export interface TranscodeRequest {
   /** A picker's URI, or `FileStorage.resolveUri` of a stored file. The source is left in place. */
@@ -120,6 +122,8 @@ export interface DatePickerProps {
 export interface PlatformServices {
   repository: SurveyRepository;
   fileStorage: FileStorage;
+  /** Opens the existing SQLite file at the FileStorage `path`. Statements that write are rejected. */
+  openReadOnlyDatabase(path: string): Promise<ReadOnlyDatabase>;
   geolocation: GeolocationClient;
   photoPicker: PhotoPicker;
   documentPicker: DocumentPicker;

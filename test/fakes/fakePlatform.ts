@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import initSqlJs from 'sql.js';
+
 import { createFakeImageProcessor } from './fakeImageProcessor';
 import { createFakeMapRenderer, createFakeNetworkMonitor } from './fakeMap';
 import { createMemoryFileStorage } from './memoryFileStorage';
 import { createMemoryRepository } from './memoryRepository';
 import { createScriptedGeolocation } from './scriptedGeolocation';
+import { createSqlJsConnection } from './sqlJsConnection';
 import { buildPmtilesFile } from './tileFiles';
 
 export function createFakePlatform(overrides = {}) {
@@ -16,6 +19,10 @@ export function createFakePlatform(overrides = {}) {
   return {
     repository: createMemoryRepository(),
     fileStorage,
+    openReadOnlyDatabase: jest.fn(async (path) => {
+      const { Database } = await initSqlJs();
+      return createSqlJsConnection(new Database(await fileStorage.readFile(path)));
+    }),
     geolocation: createScriptedGeolocation(),
     photoPicker: {
       takePhoto: jest.fn(pickOnePhoto),

@@ -1,5 +1,10 @@
+import initSqlJs from 'sql.js';
+
 const HEADER_BYTES = 127;
 const VECTOR_TILE_TYPE = 1;
+export const PNG_TILE_TYPE = 2;
+
+const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 
 /** A PMTiles version 3 file with a valid header, the given metadata and 64 bytes of tile data. */
 export function buildPmtilesFile({
@@ -23,4 +28,30 @@ export function buildPmtilesFile({
   header.set([1, 1, 1, tileType, minZoom, maxZoom], 96);
   bounds.forEach((degrees, index) => header.writeInt32LE(Math.round(degrees * 1e7), 102 + index * 4));
   return new Uint8Array(Buffer.concat([header, ...sections]));
+}
+
+/** An MBTiles file. Each of `tiles` is [zoom, column, row from the south]. Null `metadata` omits that table. */
+export async function buildMbtilesFile({
+  tiles = [[0, 0, 0]],
+  tileData = PNG_SIGNATURE,
+  metadata = {},
+  hasTileView = false,
+} = {}) {
+  const database = new (await initSqlJs()).Database();
+  const tileTable = hasTileView ? 'images' : 'tiles';
+  database.run(`CREATE TABLE ${tileTable} (zoom_level, tile_column, tile_row, tile_data)`);
+  if (hasTileView) database.run('CREATE VIEW tiles AS SELECT * FROM images');
+  for (const tile of tiles) database.run(`INSERT INTO ${tileTable} VALUES (?, ?, ?, ?)`, [...tile, tileData]);
+  if (metadata) {
+    database.run('CREATE TABLE metadata (name, value)');
+    for (const row of Object.entries(metadata)) database.run('INSERT INTO metadata VALUES (?, ?)', row);
+  }
+  const bytes = database.export();
+  database.close();
+  return bytes;
+}
+
+/** What the document picker returns for a file with `bytes`. */
+export function buildPickedFile(fileStorage, name, bytes) {
+  return { name, sizeBytes: bytes.length, copyTo: jest.fn(async (path) => fileStorage.putFile(path, bytes)) };
 }

@@ -9,6 +9,7 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(),
 }));
 
 const locationModule = jest.requireMock('expo-location');
@@ -134,4 +135,31 @@ test('rejects when the watch cannot start', async () => {
   );
 
   await expect(geolocation.watchPosition(jest.fn(), jest.fn())).rejects.toThrow('Not authorized');
+});
+
+describe('watchHeading', () => {
+  test.each([
+    [0, 0],
+    [271.5, 271.5],
+    [-1, null],
+    [-12, 348],
+  ])('reports trueHeading %d as %s', async (trueHeading, expectedHeading) => {
+    const onHeading = jest.fn();
+    await geolocation.watchHeading(onHeading);
+    const [emitHeading] = locationModule.watchHeadingAsync.mock.lastCall;
+
+    emitHeading({ trueHeading, magHeading: 5, accuracy: 3 });
+
+    expect(onHeading).toHaveBeenCalledWith(expectedHeading);
+  });
+
+  test('removes the subscription when unsubscribed', async () => {
+    const remove = jest.fn();
+    locationModule.watchHeadingAsync.mockResolvedValueOnce({ remove });
+    const unsubscribe = await geolocation.watchHeading(jest.fn());
+
+    unsubscribe();
+
+    expect(remove).toHaveBeenCalledTimes(1);
+  });
 });

@@ -72,14 +72,17 @@ export function buildMapStyle(
 ): StyleSpecification {
   const worldStyle = buildWorldStyle(worldTilesUrl);
   if (siteMap === null) return worldStyle;
-  const { url, minZoom, maxZoom, west, south, east, north } = siteMap;
+  const { format, url, minZoom, maxZoom, west, south, east, north } = siteMap;
+  // Given `url`, MapLibre Native takes an MBTiles file's zoom range from its metadata rows, unchecked. Given
+  // `tiles`, it takes the range below and opens the path before "?".
+  const tileLocation = format === 'mbtiles' ? { tiles: [`${url}?tile={z}/{x}/{y}`] } : { url };
   return {
     ...worldStyle,
     sources: {
       ...worldStyle.sources,
       siteMap: {
         type: 'raster',
-        url,
+        ...tileLocation,
         tileSize: RASTER_TILE_SIZE,
         minzoom: minZoom,
         maxzoom: maxZoom,

@@ -5,19 +5,21 @@ import {
   EXPORT_DIRECTORY,
   PHOTO_DIRECTORY,
   RECOVERED_DIRECTORY,
+  SITE_MAP_DIRECTORY,
   TEMPORARY_DIRECTORY,
   getFileName,
   isThumbnailPath,
   listPhotoFilePaths,
 } from '@/services/storage/storagePaths';
 
-const CLEANED_DIRECTORIES = [TEMPORARY_DIRECTORY, EXPORT_DIRECTORY, PHOTO_DIRECTORY];
+const CLEANED_DIRECTORIES = [TEMPORARY_DIRECTORY, EXPORT_DIRECTORY, PHOTO_DIRECTORY, SITE_MAP_DIRECTORY];
 
 async function listReferencedPaths(context: ServiceContext): Promise<Set<string | null>> {
   const draftPhotoPaths = (await listDrafts(context)).flatMap(({ form }) => form.importedPhotoPaths);
   const photoPaths = [...(await context.repository.listPhotoPaths()), ...draftPhotoPaths];
   const exportPaths = (await context.repository.listRecords('exportJobs')).map((job) => job.fileUri);
-  return new Set([...photoPaths.flatMap(listPhotoFilePaths), ...exportPaths]);
+  const siteMapPaths = (await context.repository.listRecords('siteMaps')).map((siteMap) => siteMap.fileUri);
+  return new Set([...photoPaths.flatMap(listPhotoFilePaths), ...exportPaths, ...siteMapPaths]);
 }
 
 /**

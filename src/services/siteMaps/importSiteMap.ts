@@ -5,6 +5,7 @@ import type { PickedDocument } from '@/types/platform.types';
 import type { SiteMap } from '@/types/siteMap.types';
 import { cleanText } from '@/utils/text';
 
+import { inspectMbtiles } from './inspectMbtiles';
 import { inspectPmtiles } from './inspectPmtiles';
 import { discardSiteMapFile } from './siteMaps';
 import { TileFileError } from './tileFileErrors';
@@ -22,9 +23,10 @@ export function importSiteMap(context: ServiceContext, pickedDocument: PickedDoc
     }));
     if (format === null) throw new TileFileError('unknownFormat');
 
+    const inspectTiles = format === 'mbtiles' ? inspectMbtiles : inspectPmtiles;
     const id = device.generateUuid();
     const siteMap: SiteMap = {
-      ...(await inspectPmtiles(context, copyPath)),
+      ...(await inspectTiles(context, copyPath)),
       id,
       name: cleanText(pickedDocument.name.replace(/\.(mb|pm)tiles$/i, '')) || UNNAMED_MAP,
       fileUri: `${SITE_MAP_DIRECTORY}/${id}.${format}`,

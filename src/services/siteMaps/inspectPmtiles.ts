@@ -1,5 +1,3 @@
-import { PMTiles, TileType } from 'pmtiles';
-
 import { readPmtilesHeader } from '@/services/map/pmtilesFile';
 import type { ServiceContext } from '@/services/serviceContext';
 import { readFromFile } from '@/services/storage/fileInput';
@@ -9,10 +7,9 @@ import type { TileSetDetails } from '@/types/siteMap.types';
 import { toPlainAttribution } from './attribution';
 import { TileFileError } from './tileFileErrors';
 
-const RASTER_TILE_TYPES = [TileType.Png, TileType.Jpeg, TileType.Webp];
-
 /** Also decodes the root directory, so it rejects when that is damaged. */
 async function readAttribution(reader: FileReader, path: string): Promise<string | null> {
+  const { PMTiles } = await import('pmtiles');
   const archive = new PMTiles({
     getKey: () => path,
     getBytes: async (offset, length) => ({ data: (await reader.read(offset, length)).slice().buffer }),
@@ -22,10 +19,12 @@ async function readAttribution(reader: FileReader, path: string): Promise<string
 }
 
 export async function inspectPmtiles({ fileStorage }: ServiceContext, path: string): Promise<TileSetDetails> {
+  const { TileType } = await import('pmtiles');
   const header = await readPmtilesHeader(fileStorage, path);
   if (!header) throw new TileFileError('truncated');
-  if (header.tileType === TileType.Mvt) throw new TileFileError('vector');
-  if (!RASTER_TILE_TYPES.includes(header.tileType)) throw new TileFileError('unsupportedImages');
+  if ([TileType.Mvt, TileType.Mlt].includes(header.tileType)) throw new TileFileError('vector');
+  if (![TileType.Png, TileType.Jpeg, TileType.Webp].includes(header.tileType))
+    throw new TileFileError('unsupportedImages');
   if (header.tileDataLength === 0) throw new TileFileError('empty');
 
   const { minZoom, maxZoom, minLon: west, minLat: south, maxLon: east, maxLat: north } = header;
