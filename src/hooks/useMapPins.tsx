@@ -8,6 +8,7 @@ import { PIN_KIND_LABELS, isPlannedPin } from '@/services/map/mapPins';
 import { buildPinOverlay, buildSelectionOverlay } from '@/services/map/overlays';
 import { buildPinLabels } from '@/services/map/pinLabels';
 import { resolveTap } from '@/services/map/pinSelection';
+import { projectToScreen } from '@/services/map/projection';
 import type { MapStore } from '@/stores/mapStore';
 import type { Coordinates } from '@/types/geo.types';
 import type { MapCamera, MapMarker, MapOverlay, MapPin, MapViewport } from '@/types/map.types';
@@ -53,6 +54,11 @@ export function useMapPins({ store, points, viewport, moveCamera }: MapPinsOptio
       const action = resolveTap(groups, viewport, coordinates);
       store.setState({ selectedId: action.kind === 'select' ? action.point.id : null });
       if (action.kind === 'zoom') moveCamera(action.camera);
+      // The card opens over the lower half of the view.
+      const isUnderCard =
+        action.kind === 'select' && projectToScreen(viewport, action.point).y > viewport.height / 2;
+      if (isUnderCard)
+        moveCamera({ center: { lat: action.point.lat, lon: viewport.center.lon }, zoom: viewport.zoom });
       if (action.kind !== 'list') return;
       const items = action.points.map((point) => ({
         label: point.name,

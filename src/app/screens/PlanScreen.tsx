@@ -93,7 +93,11 @@ export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>): Reac
           />
         }
       >
-        <ProgressBar label="Plan progress" fraction={project.sampledPlannedCount / project.plannedCount} />
+        <ProgressBar
+          tone="onPrimary"
+          label="Plan progress"
+          fraction={project.sampledPlannedCount / project.plannedCount}
+        />
         <ChoiceChips
           tone="onPrimary"
           label="Status"

@@ -3,8 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/theme/colors';
 
+import type { Tone } from './Card';
+
 /** `fraction` is from 0 to 1. */
-export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
+export function ProgressBar({
+  label,
+  fraction,
+  tone = 'light',
+}: {
+  label: string;
+  fraction: number;
+  tone?: Tone;
+}): ReactElement {
   const percent = Math.round(fraction * 100);
   return (
     <View
@@ -13,7 +23,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, tone === 'onPrimary' && styles.trackOnPrimary]}
     >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
@@ -22,5 +32,6 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
 
 const styles = StyleSheet.create({
   track: { height: 8, borderRadius: 4, backgroundColor: colors.divider, overflow: 'hidden' },
+  trackOnPrimary: { backgroundColor: colors.dividerOnPrimary },
   fill: { height: '100%', borderRadius: 4, backgroundColor: colors.accent },
 });

@@ -10,6 +10,8 @@ import { measureScreenDistance, projectToScreen } from './projection';
 // Each label is a native view. With the grid's own labels, the map stays under 80.
 export const MAX_PIN_LABEL_COUNT = 60;
 
+const GRID_LABEL_STRIP_HEIGHT = 22;
+
 export interface PinLabel extends ViewSize {
   id: string;
   /** A cluster of planned points alone is hollow, so its count is dark. */
@@ -63,7 +65,7 @@ export function buildPinLabels(
       ({ group }) => group.members.length === 1 && (areNamesVisible || group.id === selectedId),
     ),
     {
-      view: viewport,
+      view: { width: viewport.width, height: viewport.height - GRID_LABEL_STRIP_HEIGHT },
       fontSize,
       pinRadius: PIN_OUTER_RADIUS,
       pinPoints: visiblePins.map(({ point }) => point),
