@@ -9,3 +9,8 @@ import 'piexif-ts/dist/piexif.js';
 import 'pmtiles';
 
 import '@/services/backup/stageBackup';
+import '@/services/planImport/csvReader';
+import '@/services/planImport/geoJsonReader';
+import '@/services/planImport/readPlanFile';
+import '@/services/planImport/xlsxReader';
+import '@/services/planImport/xmlReader';
