@@ -24,25 +24,27 @@ export function getFirstValue({ rows }: PlanTable, column: number): string | und
   return rows.find(({ cells }) => cells[column])?.cells[column];
 }
 
-/** Leaves out columns with no number in them, such as "Long description" or an unfilled "Actual latitude". */
-function listFilledCandidates({ columnNames, rows }: PlanTable): CoordinateCandidates[] {
+/** Prefers columns that hold numbers to those such as "Long description" or an unfilled "Actual latitude". */
+function listTableCandidates({ columnNames, rows }: PlanTable): CoordinateCandidates[] {
   const hasDigit = (column: number): boolean => rows.some(({ cells }) => /\d/.test(cells[column] ?? ''));
-  return listCoordinateCandidates(columnNames)
+  const namedCandidates = listCoordinateCandidates(columnNames);
+  const filledCandidates = namedCandidates
     .map(({ format, xColumns, yColumns }) => ({
       format,
       xColumns: xColumns.filter(hasDigit),
       yColumns: yColumns.filter(hasDigit),
     }))
     .filter(({ xColumns, yColumns }) => xColumns.length > 0 && yColumns.length > 0);
+  return filledCandidates.length > 0 ? filledCandidates : namedCandidates;
 }
 
 function findCandidates(table: PlanTable, format: CoordinateFormat): CoordinateCandidates | undefined {
-  return listFilledCandidates(table).find((candidates) => (candidates.format ?? format) === format);
+  return listTableCandidates(table).find((candidates) => (candidates.format ?? format) === format);
 }
 
 /** Null for X and Y small enough to be degrees, because they can also be metres on a local grid. */
 function detectFormat(table: PlanTable): CoordinateFormat | null {
-  const [candidates] = listFilledCandidates(table);
+  const [candidates] = listTableCandidates(table);
   if (!candidates) return 'degrees';
   const hasEasting = (column: number): boolean => !parseEasting(getFirstValue(table, column) ?? '').error;
   return candidates.format ?? (candidates.xColumns.some(hasEasting) ? 'utm' : null);
@@ -73,7 +75,7 @@ export function detectMapping(table: PlanTable): ColumnMapping {
 
 /** The first sheet with coordinate columns. */
 export function selectDefaultTable({ tables }: PlanFile): PlanTable {
-  return tables.find((table) => listFilledCandidates(table).length > 0) ?? tables[0];
+  return tables.find((table) => listTableCandidates(table).length > 0) ?? tables[0];
 }
 
 function describeMissingAxis(table: PlanTable, format: CoordinateFormat, field: AxisField): string {
@@ -82,7 +84,7 @@ function describeMissingAxis(table: PlanTable, format: CoordinateFormat, field: 
   const names = columns.map((column) => `“${table.columnNames[column]}”`);
   return names.length > 1
     ? `More than one column could be the ${axisName}: ${formatShortList(names)}. Choose one.`
-    : `No column is named as the ${axisName}. Choose it.`;
+    : `The header has no pair of coordinate columns in ${format === 'utm' ? 'metres' : 'degrees'}. Choose the ${axisName} column.`;
 }
 
 /** What the user has to settle before the table can be read, or null when `mapping` is complete. */

@@ -33,17 +33,14 @@ export function normalizeColumnName(name: string): string {
     .trim();
 }
 
-function findMatchingColumns(names: string[], pattern: RegExp): number[] {
-  return names.flatMap((name, index) => (pattern.test(normalizeColumnName(name)) ? [index] : []));
-}
-
-function findRoleColumns(names: string[], role: CoordinateRole): number[] {
-  return findMatchingColumns(names, ROLE_PATTERNS[role]);
+function findMatchingColumns(normalizedNames: string[], pattern: RegExp): number[] {
+  return normalizedNames.flatMap((name, index) => (pattern.test(name) ? [index] : []));
 }
 
 /** Best first. */
 export function findIdColumns(names: string[]): number[] {
-  return ID_PATTERNS.flatMap((pattern) => findMatchingColumns(names, pattern));
+  const normalizedNames = names.map(normalizeColumnName);
+  return ID_PATTERNS.flatMap((pattern) => findMatchingColumns(normalizedNames, pattern));
 }
 
 export interface CoordinateCandidates {
@@ -61,10 +58,11 @@ const ROLE_PAIRS = [
 
 /** The pairs of coordinates that `names` has in separate columns, best first. */
 export function listCoordinateCandidates(names: string[]): CoordinateCandidates[] {
+  const normalizedNames = names.map(normalizeColumnName);
   return ROLE_PAIRS.map(({ format, x, y }) => ({
     format,
-    xColumns: findRoleColumns(names, x),
-    yColumns: findRoleColumns(names, y),
+    xColumns: findMatchingColumns(normalizedNames, ROLE_PATTERNS[x]),
+    yColumns: findMatchingColumns(normalizedNames, ROLE_PATTERNS[y]),
   })).filter(({ xColumns, yColumns }) => xColumns.some((x) => yColumns.some((y) => x !== y)));
 }
 

@@ -35,10 +35,8 @@ function buildRows(records: string[][], firstRowNumber: number): TableRow[] {
 function detectDelimiter(text: string): string | undefined {
   const leadingText = text.slice(0, CHUNK_LENGTH);
   return findMinimum(DELIMITERS, (delimiter) => {
-    const rows = buildRows(parse<string[]>(leadingText, { delimiter }).data, 1).slice(
-      0,
-      HEADER_SEARCH_ROW_COUNT,
-    );
+    const { data } = parse<string[]>(leadingText, { delimiter, skipEmptyLines: 'greedy' });
+    const rows = buildRows(data.slice(0, HEADER_SEARCH_ROW_COUNT), 1);
     const headerScore = findCoordinateHeader(rows) ? HEADER_SEARCH_ROW_COUNT : 0;
     return -(headerScore + rows.filter((row) => countFilledCells(row) > 1).length);
   });

@@ -17,12 +17,16 @@ interface PositionColumns {
 }
 
 const MAX_QUOTED_LENGTH = 30;
+// Only these are normalised: NFKC would also rewrite the marks º and ″.
+const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
 const SCIENTIFIC_NOTATION_PATTERN = /^[+-]?\d+([.,]\d+)?e[+-]\d+$/i;
 const NEGATIVE_HEADER_PATTERNS = { lat: /\b(s|south)\b/, lon: /\b(w|west)\b/ };
 const POSITIVE_HEADER_PATTERNS = { lat: /\b(n|north)\b/, lon: /\b(e|east)\b/ };
 
 function getNumberText(cells: string[], column: number): string {
-  const text = cells[column] ?? '';
+  const text = (cells[column] ?? '').replace(FULL_WIDTH_PATTERN, (characters) =>
+    characters.normalize('NFKC'),
+  );
   return SCIENTIFIC_NOTATION_PATTERN.test(text) ? Number(text.replace(',', '.')).toFixed(12) : text;
 }
 
