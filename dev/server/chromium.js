@@ -50,12 +50,9 @@ function findChromiumPath() {
   return executablePath;
 }
 
-// With software compositing, the default, each WebGL canvas logs "GPU stall due to ReadPixels" warnings.
-const WEBGL_ARGUMENTS = ['--use-gl=angle', '--use-angle=swiftshader'];
-
 /** Starts a headless Chromium. `launchOptions` are Playwright's. */
 function launchChromium(launchOptions = {}) {
-  return chromium.launch({ executablePath: findChromiumPath(), args: WEBGL_ARGUMENTS, ...launchOptions });
+  return chromium.launch({ executablePath: findChromiumPath(), ...launchOptions });
 }
 
 module.exports = { findChromiumPath, launchChromium };

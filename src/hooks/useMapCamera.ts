@@ -1,9 +1,11 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 
-import { SITE_ZOOM, fitCamera } from '@/services/map/projection';
+import { getMinVisibleZoom } from '@/services/map/mapStyle';
+import { SITE_ZOOM, fitCamera, isWithinBounds } from '@/services/map/projection';
 import type { MapStore } from '@/stores/mapStore';
 import type { Coordinates } from '@/types/geo.types';
 import type { MapCamera, MapHandle, MapViewport, ViewSize } from '@/types/map.types';
+import type { SiteMap } from '@/types/siteMap.types';
 
 // Keeps pins clear of the floating buttons, the scale bar and the edges that their labels would cross.
 const FIT_OPTIONS = { padding: { x: 76, y: 96 }, maxZoom: 18 };
@@ -17,6 +19,8 @@ export interface MapCameraControls {
   /** Centres on `coordinates`, and zooms in to site scale if the view is wider. */
   showPosition: (coordinates: Coordinates) => void;
   showAll: (points: readonly Coordinates[]) => void;
+  /** Moves only as far as it takes to see the map. */
+  showSiteMap: (siteMap: SiteMap) => void;
   onCameraMove: (camera: MapCamera) => void;
   onCameraIdle: (camera: MapCamera) => void;
 }
@@ -62,6 +66,14 @@ export function useMapCamera(
       // The selected point's card would cover part of the frame.
       store.setState({ selectedId: null });
       moveCamera(frameCamera(allPoints, size));
+    },
+    showSiteMap(siteMap) {
+      const corners = [
+        { lat: siteMap.south, lon: siteMap.west },
+        { lat: siteMap.north, lon: siteMap.east },
+      ];
+      const { center, zoom } = isWithinBounds(camera.center, siteMap) ? camera : frameCamera(corners, size);
+      moveCamera({ center, zoom: Math.max(zoom, getMinVisibleZoom(siteMap)) });
     },
     onCameraMove: (movingCamera) => store.setState({ movingCamera }),
     onCameraIdle(restingCamera) {

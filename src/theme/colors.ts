@@ -36,7 +36,9 @@ export const mapColors = {
   coast: '#8FB4C4',
   border: '#B9B09A',
   plainGround: '#EDF1F3',
-  gridLine: 'rgba(2, 48, 71, 0.2)',
+  gridLine: 'rgba(2, 48, 71, 0.26)',
+  /** Keeps the grid visible on a dark site map. */
+  gridCasing: 'rgba(255, 255, 255, 0.35)',
   labelGround: 'rgba(255, 255, 255, 0.88)',
 } as const;
 

@@ -11,13 +11,14 @@ import { PIN_KIND_LABELS } from '@/services/map/mapPins';
 import { getPinColors } from '@/services/map/overlays';
 import type { MapStore } from '@/stores/mapStore';
 import { colors } from '@/theme/colors';
-import type { Bounds, PinKind } from '@/types/map.types';
+import type { PinKind } from '@/types/map.types';
+import type { SiteMap } from '@/types/siteMap.types';
 
 interface LayersDialogProps {
   store: MapStore;
   /** The kinds that the project has pins of. */
   kinds: Set<PinKind>;
-  onSiteMapChosen: (bounds: Bounds) => void;
+  onSiteMapChosen: (siteMap: SiteMap) => void;
   onClose: () => void;
 }
 

@@ -6,10 +6,9 @@ import { useDialogs } from '@/hooks/useDialogs';
 import { useEnableLocation } from '@/hooks/useEnableLocation';
 import type { MapCameraControls } from '@/hooks/useMapCamera';
 import type { PositionTracker } from '@/services/location/positionTracker';
-import { isWithinBounds } from '@/services/map/projection';
 import type { MapStore } from '@/stores/mapStore';
 import { spacing } from '@/theme/metrics';
-import type { Bounds, MapPin } from '@/types/map.types';
+import type { MapPin } from '@/types/map.types';
 
 import { LayersDialog } from './LayersDialog';
 import { MapButton } from './MapButton';
@@ -17,7 +16,7 @@ import { MapButton } from './MapButton';
 interface MapButtonsProps {
   projectId: string;
   pins: MapPin[];
-  camera: Pick<MapCameraControls, 'viewport' | 'showAll' | 'showPosition'>;
+  camera: Pick<MapCameraControls, 'showSiteMap' | 'showAll' | 'showPosition'>;
   store: MapStore;
   tracker: PositionTracker;
   /** Banners, between the two columns of buttons. */
@@ -43,21 +42,12 @@ export function MapButtons({
     else showMessage('No position yet', 'Stand under open sky. The first fix can take a minute.');
   }
 
-  function showSiteMap(bounds: Bounds): void {
-    const { west, south, east, north } = bounds;
-    if (isWithinBounds(camera.viewport.center, bounds)) return;
-    camera.showAll([
-      { lat: south, lon: west },
-      { lat: north, lon: east },
-    ]);
-  }
-
   const showLayers = (): void =>
     showDialog((close) => (
       <LayersDialog
         store={store}
         kinds={new Set(pins.map((pin) => pin.kind))}
-        onSiteMapChosen={showSiteMap}
+        onSiteMapChosen={camera.showSiteMap}
         onClose={close}
       />
     ));

@@ -32,7 +32,7 @@ export function MapScale({ store, restingViewport, gridLines }: MapScaleProps): 
   );
 
   return (
-    <View style={styles.layer}>
+    <View testID="map-scale" style={styles.layer}>
       {labels.map(({ axis, text, offset }, index) => (
         <AppText
           key={index}
@@ -71,7 +71,8 @@ const styles = StyleSheet.create({
     height: 8,
     borderWidth: 2,
     borderTopWidth: 0,
+    backgroundColor: mapColors.labelGround,
     borderColor: colors.primary,
   },
-  scaleLabel: { left: spacing.lg, bottom: 34 },
+  scaleLabel: { left: spacing.lg, bottom: 36 },
 });

@@ -101,7 +101,7 @@ export function SurveyMap({
         <SiteMapAttribution basemap={basemap} />
       </View>
       <MapButtons {...{ projectId, pins, camera, store, tracker }}>
-        <BasemapBanner basemap={basemap} viewport={viewport} />
+        <BasemapBanner onChosen={camera.showSiteMap} basemap={basemap} viewport={viewport} />
         {pins.length === 0 && (
           <Banner
             severity="info"

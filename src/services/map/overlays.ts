@@ -73,6 +73,7 @@ export function getClusterRadius(memberCount: number): number {
 }
 
 const createGridOverlay = defineOverlay('grid', [
+  { type: 'line', paint: { 'line-color': mapColors.gridCasing, 'line-width': 3 } },
   { type: 'line', paint: { 'line-color': mapColors.gridLine } },
 ]);
 

@@ -2,6 +2,9 @@ import type { BrowserContext } from 'playwright-core';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
+// Headless Chromium's software compositor reports these about itself, for any WebGL canvas.
+const HEADLESS_WEBGL_NOTICE = /GL Driver Message.*GPU stall due to ReadPixels/;
+
 function isExternalUrl(url: string): boolean {
   // blob: and data: URLs have no hostname.
   const { hostname } = new URL(url);
@@ -14,7 +17,10 @@ export function collectBrowserErrors(context: BrowserContext, expectedErrors: Re
   context.on('weberror', (webError) => errors.push(`Page error: ${webError.error().stack}`));
   context.on('console', (message) => {
     const isErrorOrWarning = message.type() === 'error' || message.type() === 'warning';
-    if (isErrorOrWarning && !expectedErrors.some((pattern) => pattern.test(message.text()))) {
+    if (
+      isErrorOrWarning &&
+      ![HEADLESS_WEBGL_NOTICE, ...expectedErrors].some((pattern) => pattern.test(message.text()))
+    ) {
       errors.push(`Console ${message.type()}: ${message.text()}`);
     }
   });

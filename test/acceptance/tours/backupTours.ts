@@ -1,10 +1,5 @@
-import { captureDownload, chooseFiles } from '../support/previewFiles';
-
-export async function backUpProject(app) {
-  await app.tap(/Back up$/);
-  const { fileName, bytes } = await captureDownload(app.page, () => app.tap('Share'));
-  return { name: fileName, mimeType: 'application/zip', buffer: bytes };
-}
+import { backUpProject } from '../support/backupSteps';
+import { chooseFiles } from '../support/previewFiles';
 
 export const BACKUP_TOURS = [
   {

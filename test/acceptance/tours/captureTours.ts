@@ -1,10 +1,10 @@
 import { setScenario } from '../support/openPreview';
 import { chooseFiles } from '../support/previewFiles';
 
-/** Each tour walks through the app and calls `visit(name)` in every state that it reaches. */
 export const CAPTURE_TOURS = [
   {
     name: 'first launch',
+    isMain: true,
     async walk(app, visit) {
       await app.expectText('No projects yet');
       await visit('projects-empty');
@@ -61,6 +61,7 @@ export const CAPTURE_TOURS = [
   },
   {
     name: 'capture',
+    isMain: true,
     options: { scenario: { seed: 'demo' }, expectedErrors: [/Operation failed/] },
     async walk(app, visit) {
       await app.openItem('North Ridge soil grid');

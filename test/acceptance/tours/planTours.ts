@@ -9,6 +9,7 @@ const PLAN_ROWS = Array.from({ length: 12 }, (_, index) => {
 export const PLAN_TOURS = [
   {
     name: 'plan and guidance',
+    isMain: true,
     options: { scenario: { seed: 'demo' } },
     async walk(app, visit) {
       await app.openItem('North Ridge soil grid');

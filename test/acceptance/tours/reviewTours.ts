@@ -3,6 +3,7 @@ import { setScenario } from '../support/openPreview';
 export const REVIEW_TOURS = [
   {
     name: 'review',
+    isMain: true,
     options: { scenario: { seed: 'demo' } },
     async walk(app, visit) {
       await app.expectText('North Ridge soil grid');
@@ -43,6 +44,7 @@ export const REVIEW_TOURS = [
   },
   {
     name: 'export',
+    isMain: true,
     options: { scenario: { seed: 'demo' } },
     async walk(app, visit) {
       await app.openItem('North Ridge soil grid');

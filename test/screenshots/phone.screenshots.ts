@@ -1,0 +1,3 @@
+import { captureTours } from './captureTours';
+
+captureTours('phone', { width: 390, height: 844 });

@@ -1,0 +1,3 @@
+import { captureTours } from './captureTours';
+
+captureTours('tablet', { width: 820, height: 1180 }, { isMainOnly: true });
