@@ -13,7 +13,7 @@ export function describeSkippedFeatures(skippedCounts: SkippedCounts | undefined
   ].filter(Boolean);
   const sentences: string[] = [];
   if (kinds.length > 0)
-    sentences.push(`${formatInteger(line + polygon + empty)} skipped: ${kinds.join(', ')}.`);
+    sentences.push(`${formatCount(line + polygon + empty, 'other feature')} skipped: ${kinds.join(', ')}.`);
   if (link > 0) sentences.push(`${formatCount(link, 'link')} to other files not opened.`);
   return sentences;
 }

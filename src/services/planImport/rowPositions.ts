@@ -20,8 +20,11 @@ const MAX_QUOTED_LENGTH = 30;
 // Only these are normalised: NFKC would also rewrite the marks º and ″.
 const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
 const SCIENTIFIC_NOTATION_PATTERN = /^[+-]?\d+([.,]\d+)?e[+-]\d+$/i;
-const NEGATIVE_HEADER_PATTERNS = { lat: /\b(s|south)\b/, lon: /\b(w|west)\b/ };
-const POSITIVE_HEADER_PATTERNS = { lat: /\b(n|north)\b/, lon: /\b(e|east)\b/ };
+// Narrow on purpose: "s_lat", "Lat (D M S)" and "Longitude (west negative)" name no hemisphere.
+const NEGATIVE_HEADER_PATTERNS = {
+  lat: /^lat\w*( deg| degrees| decimal| dd)* (s|south)( wgs)?$|^south lat/,
+  lon: /^l\w+( deg| degrees| decimal| dd)* (w|west)( wgs)?$|^west lon/,
+};
 
 function getNumberText(cells: string[], column: number): string {
   const text = (cells[column] ?? '').replace(FULL_WIDTH_PATTERN, (characters) =>
@@ -37,9 +40,9 @@ function describeCellError(error: string, text: string): { error: string } {
 
 /** "W" for a column named "Longitude (W)", whose unsigned values are west. */
 function getHeaderLetter(columnName: string | undefined, axis: CoordinateAxis): string {
-  const name = normalizeColumnName(columnName ?? '');
-  const isNegative = NEGATIVE_HEADER_PATTERNS[axis].test(name) && !POSITIVE_HEADER_PATTERNS[axis].test(name);
-  return isNegative ? HEMISPHERE_LETTERS[axis].negative : '';
+  // "W84" abbreviates WGS84.
+  const name = normalizeColumnName((columnName ?? '').replace(/W84/i, ''));
+  return NEGATIVE_HEADER_PATTERNS[axis].test(name) ? HEMISPHERE_LETTERS[axis].negative : '';
 }
 
 function createDegreesReader({ columnNames, xColumn, yColumn }: PositionColumns): PositionReader {

@@ -31,6 +31,14 @@ describe('CSV', () => {
     expect(await previewPlan(content)).toMatchObject({ newPoints: [POINT], problems: [] });
   });
 
+  test.each(['s_lat,Lon_W84', 'Lat (D M S),Longitude (west negative)'])(
+    'takes no hemisphere from %s',
+    async (names) => {
+      const { newPoints } = await previewPlan(`id,${names}\nA,10,20`);
+      expect(newPoints).toEqual([{ pointId: 'A', lat: 10, lon: 20 }]);
+    },
+  );
+
   test('keeps the first row of a file with no header', async () => {
     const mapping = { idColumn: 0, yColumn: 1, xColumn: 2 };
     expect((await previewPlan('007;36,5;-109,25', { mapping })).newPoints).toEqual([POINT]);
