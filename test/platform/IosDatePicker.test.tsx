@@ -1,10 +1,23 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { View } from 'react-native';
 
+import { OverlayHost } from '@/components/modals/OverlayHost';
+import { ServicesContext, type AppServices } from '@/contexts/ServicesContext';
 import { IosDatePicker } from '@/platform/IosDatePicker';
+import { createOverlayStore } from '@/stores/overlayStore';
 
 function renderPicker() {
   const props = { title: 'From date', value: '2027-01-10', onConfirm: jest.fn(), onDismiss: jest.fn() };
-  render(<IosDatePicker {...props} />);
+  const services = { overlayStore: createOverlayStore() } as AppServices;
+  render(<IosDatePicker {...props} />, {
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        <OverlayHost>
+          <View testID="date-field">{children}</View>
+        </OverlayHost>
+      </ServicesContext>
+    ),
+  });
   return props;
 }
 
@@ -21,6 +34,21 @@ test('shows the title and a calendar at local midnight of value', () => {
 
   expect(screen.getByText('From date')).toBeOnTheScreen();
   expect(getNativeCalendar().props.date).toBe(new Date(2027, 0, 10).getTime());
+});
+
+test('shows the calendar outside the view that mounts the picker', () => {
+  renderPicker();
+
+  const field = within(screen.getByTestId('date-field', { includeHiddenElements: true }));
+  expect(field.queryByText('From date', { includeHiddenElements: true })).toBeNull();
+});
+
+test('closes the calendar when the picker unmounts', () => {
+  renderPicker();
+
+  screen.rerender(<></>);
+
+  expect(screen.queryByText('From date')).toBeNull();
 });
 
 test('confirms the initial value when no date is selected', () => {
