@@ -19,11 +19,26 @@ test('shares an encoded file URI with its MIME type', async () => {
   });
 });
 
-test('rejects when Android already has a share sheet open', async () => {
-  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('Another share request is being processed now.'));
+test('opens a second share sheet only after the first has closed', async () => {
+  let isSheetOpen = false;
+  jest.mocked(shareAsync).mockImplementation(async () => {
+    if (isSheetOpen) throw new Error('Another share request is being processed now.');
+    isSheetOpen = true;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    isSheetOpen = false;
+  });
+  const { shareFile } = createFileSharer();
+
+  const shares = [shareFile('exports/a.kmz', KMZ_MIME_TYPE), shareFile('exports/b.kmz', KMZ_MIME_TYPE)];
+
+  await expect(Promise.all(shares)).resolves.toHaveLength(2);
+});
+
+test('rejects when the share sheet cannot open', async () => {
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('Failed to share the file'));
 
   await expect(createFileSharer().shareFile('exports/a.kmz', KMZ_MIME_TYPE)).rejects.toThrow(
-    'Another share request',
+    'Failed to share',
   );
 });
 
