@@ -9,7 +9,7 @@ import { createDeviceControls } from './deviceControls';
 import { documentPicker } from './documentPicker';
 import { createFileSharer } from './fileSharer';
 import { fileStorage } from './fileStorage';
-import { geolocation } from './geolocation';
+import { createGeolocation } from './geolocation';
 import { imageProcessor } from './imageProcessor';
 import { IosDatePicker } from './IosDatePicker';
 import { NativeMapRenderer } from './NativeMapRenderer';
@@ -24,7 +24,7 @@ export function createNativePlatform(): PlatformServices {
     repository: createSqlRepository(openSqliteConnection),
     fileStorage,
     openReadOnlyDatabase,
-    geolocation,
+    geolocation: createGeolocation(),
     photoPicker,
     documentPicker,
     imageProcessor,

@@ -40,24 +40,37 @@ function toTrueHeading({ trueHeading }: Location.LocationHeadingObject): number 
   return (trueHeading + 360) % 360;
 }
 
-export const geolocation: GeolocationClient = {
-  getPermission: async () => toLocationPermission(await Location.getForegroundPermissionsAsync()),
+export function createGeolocation(): GeolocationClient {
+  let hasRequestedPermission = false;
+  return {
+    async getPermission() {
+      const response = await Location.getForegroundPermissionsAsync();
+      // Android reports an expired "Only this time" grant as denied. Prompting again is limited to once a launch,
+      // because a first refusal gives the same response.
+      const canPrompt = response.status === Location.PermissionStatus.DENIED && response.canAskAgain;
+      return canPrompt && !hasRequestedPermission ? 'undetermined' : toLocationPermission(response);
+    },
 
-  requestPermission: async () => toLocationPermission(await Location.requestForegroundPermissionsAsync()),
+    async requestPermission() {
+      const response = await Location.requestForegroundPermissionsAsync();
+      hasRequestedPermission = true;
+      return toLocationPermission(response);
+    },
 
-  isServiceEnabled: () => Location.hasServicesEnabledAsync(),
+    isServiceEnabled: () => Location.hasServicesEnabledAsync(),
 
-  async watchPosition(onReading, onError) {
-    const subscription = await Location.watchPositionAsync(
-      WATCH_OPTIONS,
-      (location) => onReading(toPositionReading(location)),
-      (reason) => onError(new Error(reason)),
-    );
-    return () => subscription.remove();
-  },
+    async watchPosition(onReading, onError) {
+      const subscription = await Location.watchPositionAsync(
+        WATCH_OPTIONS,
+        (location) => onReading(toPositionReading(location)),
+        (reason) => onError(new Error(reason)),
+      );
+      return () => subscription.remove();
+    },
 
-  async watchHeading(onHeading) {
-    const subscription = await Location.watchHeadingAsync((heading) => onHeading(toTrueHeading(heading)));
-    return () => subscription.remove();
-  },
-};
+    async watchHeading(onHeading) {
+      const subscription = await Location.watchHeadingAsync((heading) => onHeading(toTrueHeading(heading)));
+      return () => subscription.remove();
+    },
+  };
+}

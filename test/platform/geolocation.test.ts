@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
-import { geolocation } from '@/platform/geolocation';
+import { createGeolocation } from '@/platform/geolocation';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
@@ -13,6 +13,7 @@ jest.mock('expo-location', () => ({
 }));
 
 const locationModule = jest.requireMock('expo-location');
+const geolocation = createGeolocation();
 const TIMESTAMP_MS = 1_799_580_000_000;
 
 async function startWatch() {
@@ -45,6 +46,35 @@ describe.each([
     locationModule.requestForegroundPermissionsAsync.mockResolvedValueOnce(response);
 
     expect(await geolocation.requestPermission()).toBe(expectedPermission);
+  });
+});
+
+describe('a denied permission on Android', () => {
+  function mockDenial(canAskAgain: boolean) {
+    const response = { status: 'denied', canAskAgain, android: { accuracy: 'none' } };
+    locationModule.getForegroundPermissionsAsync.mockResolvedValueOnce(response);
+    locationModule.requestForegroundPermissionsAsync.mockResolvedValue(response);
+  }
+
+  test('is undetermined at launch when the system can prompt again', async () => {
+    mockDenial(true);
+
+    expect(await createGeolocation().getPermission()).toBe('undetermined');
+  });
+
+  test('is denied at launch when the system cannot prompt again', async () => {
+    mockDenial(false);
+
+    expect(await createGeolocation().getPermission()).toBe('denied');
+  });
+
+  test('is denied after the user refuses the prompt', async () => {
+    mockDenial(true);
+    const client = createGeolocation();
+
+    await client.requestPermission();
+
+    expect(await client.getPermission()).toBe('denied');
   });
 });
 
