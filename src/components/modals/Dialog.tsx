@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,14 +31,16 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
 
+  // BackHandler calls the newest listener first, so subscribing again would put a covered dialog ahead of the top one.
+  const dismissDialog = useEffectEvent(onDismiss);
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      dismissDialog();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -29,16 +29,25 @@ function Toast(): ReactElement | null {
   );
 }
 
-/** Draws the open dialogs and the toast above `children`. Only the top layer is visible to screen readers. */
+/**
+ * Draws the open dialogs and the toast above `children`. Only the top layer is visible to screen readers.
+ * A collapsable layer would be a native view only while `aria-hidden` is true, so each dialog would detach and
+ * reattach the navigator, and Android would destroy the fragments of its screens.
+ */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const dialogs = useStore(useServices().overlayStore, (state) => state.dialogs);
   return (
     <View style={styles.fill}>
-      <View aria-hidden={dialogs.length > 0} style={styles.fill}>
+      <View collapsable={false} aria-hidden={dialogs.length > 0} style={styles.fill}>
         {children}
       </View>
       {dialogs.map(({ id, element }, index) => (
-        <View key={id} aria-hidden={index < dialogs.length - 1} style={StyleSheet.absoluteFill}>
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={index < dialogs.length - 1}
+          style={StyleSheet.absoluteFill}
+        >
           {element}
         </View>
       ))}
