@@ -23,6 +23,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.primary } };
 
+// From iOS 26 a rightward drag anywhere on a screen goes back. This limits the gesture to the screen's edge.
+const PANNABLE_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** `onReady` runs once the first screen is up. */
 export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   return (
@@ -34,8 +37,12 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
         <Stack.Screen name="Capture" component={CaptureScreen} />
         <Stack.Screen name="SampleDetail" component={SampleDetailScreen} />
         <Stack.Screen name="EditSample" component={EditSampleScreen} />
-        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
-        <Stack.Screen name="Map" component={MapScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={{ ...PANNABLE_SCREEN_OPTIONS, animation: 'fade' }}
+        />
+        <Stack.Screen name="Map" component={MapScreen} options={PANNABLE_SCREEN_OPTIONS} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Plan" component={PlanScreen} />
         <Stack.Screen name="ImportPlan" component={ImportPlanScreen} />
