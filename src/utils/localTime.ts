@@ -1,4 +1,6 @@
 const MS_PER_MINUTE = 60_000;
+/** The largest UTC offset that a stored time can have, in either direction. */
+export const MAX_OFFSET_MINUTES = 18 * 60;
 
 /** Minutes that the device's zone is ahead of UTC at `date`. */
 export function getDeviceOffsetMinutes(date: Date): number {

@@ -1,4 +1,5 @@
 import { importPhoto } from '@/services/photos/photoFiles';
+import { getEnteredPosition } from '@/services/samples/positionEntry';
 import { createCaptureForm } from '@/services/samples/sampleForm';
 import { saveSample } from '@/services/samples/saveSample';
 
@@ -30,4 +31,8 @@ export async function withPhoto(context, form, exif = null) {
 export async function captureSample(context, project, texts = {}) {
   const form = withTexts(await createCaptureForm(context, project.id), texts);
   return saveSample(context, { form, position: GPS_POSITION });
+}
+
+export function saveEdit(context, form) {
+  return saveSample(context, { form, position: getEnteredPosition(form) });
 }

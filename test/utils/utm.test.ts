@@ -24,6 +24,15 @@ test.each([
   ).toBe(expected);
 });
 
+test.each([
+  [60, 900_000, -1],
+  [1, 100_000, 1],
+])('wraps the longitude of zone %d, easting %d across the antimeridian', (zone, easting, expectedSign) => {
+  const { lon } = convertFromUtm({ zone, hemisphere: 'north', easting, northing: 4_100_000 });
+
+  expect(lon).toBeCloseTo(expectedSign * 178.5, 1);
+});
+
 test('converts any position between 80° S and 84° N there and back', () => {
   const buildDegrees = (min, max) => fc.double({ min, max, noNaN: true });
   fc.assert(

@@ -7,9 +7,11 @@ import { TEXT_LIMITS } from '@/services/textLimits';
 import type { Photo } from '@/types/photo.types';
 import type { Project } from '@/types/project.types';
 import type { SurveyChanges } from '@/types/repository.types';
+import type { Sample } from '@/types/sample.types';
 import { UserFacingError } from '@/utils/errors';
 
 import type { BackupManifest } from './backupFormat';
+import { rebaseEditDrafts } from './rebaseDrafts';
 import {
   listClashingIds,
   listReplacements,
@@ -40,11 +42,31 @@ function keepFileName({ fileUri }: Photo): FileMove {
   return { entryName: fileUri, photoPath: fileUri };
 }
 
-function buildMergeSteps(
-  manifest: BackupManifest,
-  plan: RestorePlan,
+/** `restoredSamples`, then the stored duplicates that need a write, all with their originals' merged IDs. */
+function relabelMergedSamples(plan: RestorePlan, restoredSamples: Sample[]): Sample[] {
+  const restoredIds = new Set(restoredSamples.map((sample) => sample.id));
+  const keptSamples = [...plan.storedSamplesByKey.values()].filter((sample) => !restoredIds.has(sample.id));
+  const labelsByUuid = new Map<string | null, string>(
+    [...keptSamples, ...restoredSamples].map((sample) => [sample.id, sample.sampleId]),
+  );
+  const getOriginalLabel = (sample: Sample): string | null =>
+    labelsByUuid.get(sample.originalUuid) ?? sample.originalSampleId;
+  const outdatedSamples = keptSamples.filter(
+    (sample) => getOriginalLabel(sample) !== sample.originalSampleId,
+  );
+  return [...restoredSamples, ...outdatedSamples].map((sample) => ({
+    ...sample,
+    originalSampleId: getOriginalLabel(sample),
+  }));
+}
+
+async function buildMergeSteps(
+  context: ServiceContext,
+  staged: StagedBackup,
   backupSampleIds: string[],
-): RestoreSteps {
+): Promise<RestoreSteps> {
+  const { manifest } = staged;
+  const plan = await planRestore(context, staged);
   const clashingIds = listClashingIds(plan, backupSampleIds);
   if (clashingIds.length > 0)
     throw new UserFacingError(`Different samples share the ID ${clashingIds.join(', ')}.`);
@@ -60,9 +82,13 @@ function buildMergeSteps(
           : manifest.project.updatedAt,
     },
     records: {
-      samples: [...replacements.map(({ sample }) => sample), ...plan.newSamples],
-      photos: [...replacements.flatMap(({ photos }) => photos), ...plan.newPhotos],
+      samples: relabelMergedSamples(plan, [
+        ...replacements.map(({ backup }) => backup.sample),
+        ...plan.newSamples,
+      ]),
+      photos: [...replacements.flatMap(({ backup }) => backup.photos), ...plan.newPhotos],
       plannedPoints: plan.newPlannedPoints,
+      drafts: await rebaseEditDrafts(context, replacements),
     },
     newFiles: plan.newPhotos.map(keepFileName),
     repairedFiles: plan.repairedPhotos.map(keepFileName),
@@ -125,7 +151,7 @@ export function applyRestore(
   return context.runExclusive(async () => {
     const { project, records, newFiles, repairedFiles } =
       choice.mode === 'merge'
-        ? buildMergeSteps(staged.manifest, await planRestore(context, staged), choice.backupSampleIds)
+        ? await buildMergeSteps(context, staged, choice.backupSampleIds)
         : buildSeparateSteps(context, staged.manifest);
     try {
       await detectFullStorage(context.fileStorage, () =>

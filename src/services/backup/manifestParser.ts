@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MAX_DIGIT_COUNT } from '@/services/projects/projectOptions';
 import { getPhotoPath } from '@/services/storage/storagePaths';
 import { DEPTH_UNITS, POSITION_SOURCES, QC_ROLES, SAMPLE_TYPES } from '@/types/sample.types';
+import { MAX_OFFSET_MINUTES } from '@/utils/localTime';
 import { normalizeKey } from '@/utils/text';
 
 import { BackupRefusedError } from './backupErrors';
@@ -11,7 +12,7 @@ import { BACKUP_FORMAT, BACKUP_VERSION, type BackupManifest } from './backupForm
 const id = z.guid();
 // Timestamps are compared as text, so they must all have the same form.
 const time = z.iso.datetime({ precision: 3 });
-const offsetMinutes = z.number().min(-1080).max(1080);
+const offsetMinutes = z.number().min(-MAX_OFFSET_MINUTES).max(MAX_OFFSET_MINUTES);
 const optionalText = z.string().nullable();
 const coordinates = { lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) };
 

@@ -41,9 +41,14 @@ export interface RestorePlan {
   newPlannedPoints: PlannedPoint[];
 }
 
+/** `originalSampleId` follows the sample that `originalUuid` names, so it is no edit of the duplicate. */
+function getComparedFields({ updatedAt, originalSampleId, ...fields }: Sample): Partial<Sample> {
+  return fields;
+}
+
 function areVersionsEqual({ stored, backup }: SampleConflict): boolean {
   return (
-    shallow({ ...stored.sample, updatedAt: '' }, { ...backup.sample, updatedAt: '' }) &&
+    shallow(getComparedFields(stored.sample), getComparedFields(backup.sample)) &&
     stored.photos.every((photo, index) =>
       shallow({ ...photo, sortIndex: 0 }, { ...backup.photos[index], sortIndex: 0 }),
     )
@@ -102,14 +107,14 @@ export function listLaterInBackup({ conflicts }: RestorePlan): string[] {
     .map(({ backup }) => backup.sample.id);
 }
 
-export function listReplacements({ conflicts }: RestorePlan, backupSampleIds: string[]): SampleVersion[] {
+export function listReplacements({ conflicts }: RestorePlan, backupSampleIds: string[]): SampleConflict[] {
   const chosenIds = new Set(backupSampleIds);
-  return conflicts.map(({ backup }) => backup).filter(({ sample }) => chosenIds.has(sample.id));
+  return conflicts.filter(({ backup }) => chosenIds.has(backup.sample.id));
 }
 
 /** The IDs that a merge would give to two different samples. A sample is never renamed to make room. */
 export function listClashingIds(plan: RestorePlan, backupSampleIds: string[]): string[] {
-  const replacedSamples = listReplacements(plan, backupSampleIds).map(({ sample }) => sample);
+  const replacedSamples = listReplacements(plan, backupSampleIds).map(({ backup }) => backup.sample);
   const replacedIds = new Set(replacedSamples.map((sample) => sample.id));
   const getHolderId = (sample: Sample): string =>
     plan.storedSamplesByKey.get(normalizeKey(sample.sampleId))?.id ?? sample.id;

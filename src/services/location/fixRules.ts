@@ -24,8 +24,9 @@ export function isReadingCurrent(arrival: ReadingArrival, previous: ReadingArriv
   );
 }
 
+/** A fix from the future arrived before the clock was set back, so its age is unknown. */
 export function isFixStale(fix: PositionFix, nowMs: number): boolean {
-  return nowMs - fix.receivedAtMs > MAX_FIX_AGE_MS;
+  return Math.abs(nowMs - fix.receivedAtMs) > MAX_FIX_AGE_MS;
 }
 
 async function getSeaLevelAltitude(reading: PositionReading): Promise<number | null> {

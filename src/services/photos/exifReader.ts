@@ -1,7 +1,7 @@
 import type { CoordinateAxis, Coordinates } from '@/types/geo.types';
 import type { ExifTags, Photo } from '@/types/photo.types';
 import { HEMISPHERE_LETTERS } from '@/utils/coordinateFormat';
-import { fromWallClockDate, getDeviceOffsetMinutes } from '@/utils/localTime';
+import { MAX_OFFSET_MINUTES, fromWallClockDate, getDeviceOffsetMinutes } from '@/utils/localTime';
 
 const COORDINATE_TAGS = { lat: 'GPSLatitude', lon: 'GPSLongitude' };
 
@@ -26,12 +26,13 @@ function readOffsetMinutes(exif: ExifTags): number | null {
   const match = /^([+-])(\d\d):(\d\d)/.exec(String(exif.OffsetTimeOriginal));
   if (!match) return null;
   const minutes = Number(match[2]) * 60 + Number(match[3]);
+  if (minutes > MAX_OFFSET_MINUTES) return null;
   return match[1] === '-' ? 0 - minutes : minutes;
 }
 
-/** DateTimeOriginal at its own offset, or at the device's offset for that date. Null when it is missing or unset. */
+/** DateTimeOriginal at its own offset, or at the device's offset for that date. Null when it is missing or invalid. */
 export function readExifTime(exif: ExifTags): Pick<Photo, 'takenAt' | 'takenAtOffsetMinutes'> | null {
-  const match = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/.exec(String(exif.DateTimeOriginal));
+  const match = /^((?:19|20)\d\d):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/.exec(String(exif.DateTimeOriginal));
   if (!match) return null;
   const wallClockText = `${match[1]}-${match[2]}-${match[3]}T${match[4]}`;
   const wallClockDate = new Date(`${wallClockText}Z`);

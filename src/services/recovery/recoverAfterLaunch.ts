@@ -15,20 +15,25 @@ async function attachPendingPhotos(context: ServiceContext, photoQuality: PhotoQ
   if (!draft) return;
   let form = { ...draft.form, isPickerOpen: false };
   const pendingPhotos = await context.photoPicker.getPendingPhotos();
-  for (const pendingPhoto of pendingPhotos.slice(
-    0,
-    Math.max(0, MAX_PHOTOS_PER_SAMPLE - form.photos.length),
-  )) {
-    form = addPhotoToForm(form, await importPhoto(context, pendingPhoto, photoQuality));
+  for (const pendingPhoto of pendingPhotos) {
+    if (form.photos.length >= MAX_PHOTOS_PER_SAMPLE) break;
+    try {
+      form = addPhotoToForm(form, await importPhoto(context, pendingPhoto, photoQuality));
+    } catch (error) {
+      // The picker returns its result only once, so the other photos must still be attached.
+      logError(`importPhoto(${pendingPhoto.uri})`, error);
+    }
   }
   await saveDraft(context, form);
 }
 
 async function failInterruptedExports(context: ServiceContext, launchTimeMs: number): Promise<void> {
+  // A time in the future was written before the clock was set back.
+  const isFromEarlierLaunch = (timeMs: number): boolean => timeMs < launchTimeMs || timeMs > Date.now();
   const exportJobs = (await context.repository.listRecords('exportJobs'))
     .filter(
       ({ status, createdAt }) =>
-        (status === 'pending' || status === 'building') && Date.parse(createdAt) < launchTimeMs,
+        (status === 'pending' || status === 'building') && isFromEarlierLaunch(Date.parse(createdAt)),
     )
     .map((job) => ({ ...job, status: 'failed' as const, error: INTERRUPTED_EXPORT_MESSAGE }));
   if (exportJobs.length > 0) await context.commitChanges({ save: { exportJobs } });

@@ -9,9 +9,20 @@ export function deleteSample(context: ServiceContext, sampleUuid: string): Promi
     const project = await requireRecord(context, 'projects', sample.projectId);
     const photos = await context.repository.listSamplePhotos(sampleUuid);
     const draft = await context.repository.getRecord('drafts', sampleUuid);
+    // A point that was skipped before it was sampled becomes pending, like any other.
+    const plannedPoints = (await context.repository.listPlannedPoints(project.id))
+      .filter((point) => point.sampleUuid === sampleUuid && point.skipReason !== null)
+      .map(({ id, projectId, pointId, lat, lon }) => ({
+        id,
+        projectId,
+        pointId,
+        lat,
+        lon,
+        skipReason: null,
+      }));
     await context.commitChanges({
       remove: { samples: [sampleUuid] },
-      save: { projects: [{ ...project, updatedAt: new Date().toISOString() }] },
+      save: { projects: [{ ...project, updatedAt: new Date().toISOString() }], plannedPoints },
     });
     await deletePhotoFiles(context, [
       ...photos.map((photo) => photo.fileUri),

@@ -19,6 +19,7 @@ export async function createCopiedForm(context: ServiceContext, sourceUuid: stri
     ...form,
     type: source.type,
     copiedFromSampleId: source.sampleId,
+    sections: { ...form.sections, hasDepth: true },
     texts: { ...form.texts, locationId: source.locationId ?? '', depthFrom },
   };
 }

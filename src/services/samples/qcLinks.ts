@@ -12,7 +12,12 @@ export async function resolveOriginal(
 ): Promise<ParseResult<OriginalLink>> {
   if (form.qcRole !== 'duplicate') return { value: { originalUuid: null, originalSampleId: null } };
   const typedId = cleanText(form.texts.originalSampleId);
-  if (typedId === form.storedOriginal?.originalSampleId) return { value: form.storedOriginal };
+  if (typedId === form.storedOriginal?.originalSampleId) {
+    // The original may have been renamed or deleted while the form was a draft.
+    const { originalUuid } = form.storedOriginal;
+    const linkedSample = originalUuid === null ? null : await repository.getRecord('samples', originalUuid);
+    return { value: { originalUuid, originalSampleId: linkedSample?.sampleId ?? typedId } };
+  }
   const original = await repository.findSampleBySampleId(form.projectId, typedId);
   if (!original) return { error: 'No sample in this project has that ID' };
   if (original.id === form.sampleUuid) return { error: 'A sample cannot be its own duplicate' };

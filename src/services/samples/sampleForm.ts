@@ -8,6 +8,7 @@ import { convertToUtm } from '@/utils/utm';
 
 import { SAMPLE_TEXT_FIELDS } from './formValidation';
 import { fixPosition } from './positionEntry';
+import { loadSampleDetail, type SampleDetail } from './sampleDetail';
 import { suggestSampleId } from './sampleIds';
 
 /** Every text field, filled from `values` where it has one. */
@@ -61,23 +62,21 @@ export async function createCaptureForm(context: ServiceContext, projectId: stri
   return { ...(await createEmptyForm(context, project)), suggestion, texts };
 }
 
-export async function createEditForm(context: ServiceContext, sampleUuid: string): Promise<SampleForm> {
-  const sample = await requireRecord(context, 'samples', sampleUuid);
-  const photos = await context.repository.listSamplePhotos(sampleUuid);
-  const emptyForm = await createEmptyForm(
-    context,
-    await requireRecord(context, 'projects', sample.projectId),
-  );
-  const { hasDepth, hasQc, hasCollector } = emptyForm.sections;
-  const form: SampleForm = {
-    ...emptyForm,
+/** Gives `form` the stored values of `sample`, and turns on the sections that they need. */
+export function fillEditForm(
+  form: SampleForm,
+  { sample, photos }: Omit<SampleDetail, 'project'>,
+): SampleForm {
+  const { hasDepth, hasQc, hasCollector } = form.sections;
+  const filledForm: SampleForm = {
+    ...form,
     mode: 'edit',
-    sampleUuid,
+    sampleUuid: sample.id,
     texts: buildTexts(sample),
     type: sample.type,
     qcRole: sample.qcRole,
     plannedId: sample.plannedId,
-    depthUnit: sample.depthUnit ?? emptyForm.depthUnit,
+    depthUnit: sample.depthUnit ?? form.depthUnit,
     storedOriginal: { originalUuid: sample.originalUuid, originalSampleId: sample.originalSampleId },
     sections: {
       hasDepth: hasDepth || sample.locationId !== null || sample.depthUnit !== null,
@@ -85,8 +84,13 @@ export async function createEditForm(context: ServiceContext, sampleUuid: string
       hasCollector: hasCollector || sample.collectedBy !== null,
     },
     isManual: sample.positionSource === 'manual',
-    entryFormat: convertToUtm(sample) ? emptyForm.entryFormat : 'degrees',
+    entryFormat: convertToUtm(sample) ? form.entryFormat : 'degrees',
     photos: photos.map(convertToFormPhoto),
   };
-  return fixPosition(form, sample);
+  return fixPosition(filledForm, sample);
+}
+
+export async function createEditForm(context: ServiceContext, sampleUuid: string): Promise<SampleForm> {
+  const detail = await loadSampleDetail(context, sampleUuid);
+  return fillEditForm(await createEmptyForm(context, detail.project), detail);
 }

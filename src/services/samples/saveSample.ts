@@ -15,7 +15,7 @@ import { findInvalidField, getFieldError } from './formValidation';
 import { getSamplePosition } from './positionEntry';
 import { parseProgrammeFields } from './programmeFields';
 import { relabelDuplicates, resolveOriginal } from './qcLinks';
-import { DuplicateSampleIdError, isSampleIdUsed } from './sampleIds';
+import { DuplicateSampleIdError, formatSampleId, isSampleIdUsed } from './sampleIds';
 
 export interface SaveRequest {
   form: SampleForm;
@@ -32,12 +32,19 @@ export function listDisplacedPhotos(form: SampleForm, position: SamplePosition):
   );
 }
 
+/** Later than the last backup and the last edit even after the clock is set back, since both are compared with it. */
+function getUpdateTime(project: Project, storedSample: Sample | null): string {
+  const earlierTimes = [project.lastBackupAt, storedSample?.updatedAt].flatMap((time) => time ?? []);
+  return new Date(Math.max(Date.now(), ...earlierTimes.map((time) => Date.parse(time) + 1))).toISOString();
+}
+
 function buildSample(
   { form, position }: SaveRequest,
   storedSample: Sample | null,
   original: OriginalLink,
-  now: Date,
+  updatedAt: string,
 ): Sample {
+  const now = new Date();
   const { texts, firstInput } = form;
   const isMoved = storedSample === null || !areCoordinatesEqual(storedSample, position);
   return {
@@ -58,8 +65,8 @@ function buildSample(
     placeName: isMoved ? null : storedSample.placeName,
     ...parseProgrammeFields(form),
     ...original,
-    createdAt: storedSample?.createdAt ?? now.toISOString(),
-    updatedAt: now.toISOString(),
+    createdAt: storedSample?.createdAt ?? updatedAt,
+    updatedAt,
   };
 }
 
@@ -71,9 +78,9 @@ function buildPhotos({ form, position, shouldMovePhotos }: SaveRequest): Photo[]
   });
 }
 
-/** `nextSeq` moves only when the suggested ID is saved unchanged. */
+/** `nextSeq` moves only when the suggested ID is saved unchanged, and still fits the project's numbering. */
 function getNextSequenceNumber(project: Project, { suggestion }: SampleForm, sample: Sample): number {
-  return suggestion?.sampleId === sample.sampleId
+  return suggestion && formatSampleId(project, suggestion.sequenceNumber) === sample.sampleId
     ? Math.max(project.nextSeq, suggestion.sequenceNumber + 1)
     : project.nextSeq;
 }
@@ -89,7 +96,7 @@ export function saveSample(context: ServiceContext, request: SaveRequest): Promi
     const storedSample = await context.repository.getRecord('samples', form.sampleUuid);
     const original = await resolveOriginal(context, form);
     if (original.error !== undefined) throw new UserFacingError(original.error);
-    const sample = buildSample(request, storedSample, original.value, new Date());
+    const sample = buildSample(request, storedSample, original.value, getUpdateTime(project, storedSample));
     if (await isSampleIdUsed(context, { ...form, sampleId: sample.sampleId }))
       throw new DuplicateSampleIdError();
 

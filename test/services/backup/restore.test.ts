@@ -3,7 +3,9 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { listDifferences } from '@/services/backup/conflictDifferences';
 import { listClashingIds, listLaterInBackup, planRestore } from '@/services/backup/restorePlan';
 import { deleteSample } from '@/services/samples/deleteSample';
+import { createEditForm } from '@/services/samples/sampleForm';
 
+import { saveEdit, withPhoto } from '../../support/formBuilders';
 import { createTestContext } from '../../support/testContext';
 import {
   backUpProject,
@@ -194,4 +196,16 @@ test.each([
 
   expect(await target.repository.listProjectSummaries()).toEqual([]);
   expect(target.fileStorage.files.size).toBe(0);
+});
+
+test.each([
+  { DateTimeOriginal: '2026:03:01 10:00:00', OffsetTimeOriginal: '+99:99' },
+  { DateTimeOriginal: '0000:01:01 00:00:00', OffsetTimeOriginal: '+10:00' },
+])('restores a backup with a photo whose EXIF time was %j', async (exif) => {
+  await saveEdit(context, await withPhoto(context, await createEditForm(context, sample.id), exif));
+  const target = createEmptyInstall();
+
+  await restoreArchive(target, (await backUpProject(source))[0]);
+
+  expect(await target.repository.listProjectPhotos(project.id)).toHaveLength(2);
 });

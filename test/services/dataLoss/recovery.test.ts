@@ -86,6 +86,21 @@ test('a pending camera result is attached once', async () => {
   expect((await listDrafts(context))[0].form.photos).toHaveLength(1);
 });
 
+test('an unreadable pending photo does not cost the others', async () => {
+  const { context, platform, project } = await createUsedInstall();
+  await saveDraft(context, { ...(await createCaptureForm(context, project.id)), isPickerOpen: true });
+  platform.photoPicker.getPendingPhotos.mockResolvedValue([
+    { uri: 'file:///cache/corrupt.jpg', exif: null },
+    { uri: 'file:///cache/shot.jpg', exif: null },
+  ]);
+  jest.spyOn(context.imageProcessor, 'transcodeToJpeg').mockRejectedValueOnce(new Error('Decode failed'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+  await relaunch(context);
+
+  expect((await listDrafts(context))[0].form.photos).toHaveLength(1);
+});
+
 test('saving an edit draft keeps a photo that was restored while it waited', async () => {
   const { context, insertSample, insertPhoto } = await createUsedInstall();
   const sample = await insertSample();

@@ -50,6 +50,14 @@ describe('decideFixToStore', () => {
     expect(decideFix(buildFixAt(0, 4), buildFixAt(80, 4)).kind).toBe('chooseAfterMove');
   });
 
+  test('asks which position is right when two accurate fixes are 11 m apart', () => {
+    expect(decideFix(buildFixAt(0, 2), buildFixAt(11, 2)).kind).toBe('chooseAfterMove');
+  });
+
+  test('stores a fix that is exactly 10 s old', () => {
+    expect(decideFix(null, buildFixAt(0, 4, 10_000)).kind).toBe('store');
+  });
+
   test('asks before storing a fix older than 10 s', () => {
     expect(decideFix(null, buildFixAt(0, 4, 10_001)).kind).toBe('confirmStale');
   });

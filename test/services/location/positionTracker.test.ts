@@ -37,6 +37,13 @@ test('ignores an old fix that is repeated', async () => {
   expect(await emitReading({ timestampMs })).toBeNull();
 });
 
+test('ignores a second cached fix that does not keep pace with the first', async () => {
+  const { emitReading } = await startTracker();
+  await emitReading({ timestampMs: Date.now() - 20 * MINUTE_MS });
+
+  expect(await emitReading({ timestampMs: Date.now() - 19 * MINUTE_MS })).toBeNull();
+});
+
 test('accepts the second fix when the clock is 10 minutes fast', async () => {
   const { emitReading } = await startTracker();
 

@@ -62,6 +62,14 @@ test('deleting the sample makes its point pending again', async () => {
   expect(await listStatuses()).toEqual(['pending', 'pending', 'pending']);
 });
 
+test('a point that was skipped and then sampled is pending once its sample is deleted', async () => {
+  await setSkipReason(context, points[0].id, 'Gate locked');
+
+  await deleteSample(context, (await sampleFirstPoint()).id);
+
+  expect(await listStatuses()).toEqual(['pending', 'pending', 'pending']);
+});
+
 test('the ID suggestion skips a long run of planned IDs', async () => {
   const plannedPoints = Array.from({ length: 97 }, (_, index) =>
     buildPlannedPoint(project.id, { pointId: `ss-${String(index + 4).padStart(3, '0')}` }),

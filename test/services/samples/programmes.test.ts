@@ -103,9 +103,26 @@ describe('depths', () => {
       ),
     ).toBe(expected);
   });
+
+  test.each([
+    ['ends where it starts', { depthFrom: 2, depthTo: 3 }, undefined],
+    ['overlaps it in another unit', { depthFrom: 4, depthTo: 5, depthUnit: 'ft' }, 'Overlaps A (4–5 ft)'],
+  ])('beside a stored interval, warn correctly when 1–2 m %s', async (_name, interval, expected) => {
+    await insertInterval('A', 0, 0, interval);
+    const form = await openForm({ locationId: 'BH1', depthFrom: '1', depthTo: '2' });
+
+    expect(await findOverlapWarning(context, form)).toBe(expected);
+  });
 });
 
 describe('Add sample here', () => {
+  test('shows the location and depth that it fills in, also with the depth option off', async () => {
+    const source = await insertInterval('A', 0, 1);
+    await changeProject(context, project.id, { isDepthEnabled: false });
+
+    expect((await createCopiedForm(context, source.id)).sections.hasDepth).toBe(true);
+  });
+
   test('copies the position, source, accuracy and location', async () => {
     const source = await insertInterval('A', 0, 1, { lat: -33.123456789, accuracyM: 7 });
 

@@ -1,14 +1,15 @@
+import { importPhoto } from '@/services/photos/photoFiles';
 import { deleteSample } from '@/services/samples/deleteSample';
+import { addPhotoToForm } from '@/services/samples/formPhotos';
 import { getEnteredPosition } from '@/services/samples/positionEntry';
 import { fillPlaceName } from '@/services/samples/placeNames';
 import { createCaptureForm, createEditForm } from '@/services/samples/sampleForm';
 import { saveSample } from '@/services/samples/saveSample';
 
-import { GPS_POSITION, captureSample, withPhoto, withTexts } from '../../support/formBuilders';
+import { GPS_POSITION, captureSample, saveEdit, withPhoto, withTexts } from '../../support/formBuilders';
 import { createTestContext } from '../../support/testContext';
 
 const GEOTAG = { GPSLatitude: 41.853, GPSLongitude: 12.4888 };
-const saveEdit = (context, form) => saveSample(context, { form, position: getEnteredPosition(form) });
 
 describe('a new sample', () => {
   test('is stored once when Save runs twice', async () => {
@@ -92,6 +93,24 @@ describe('an edit', () => {
     const edited = await saveEdit(context, { ...(await createEditForm(context, sample.id)), isManual: true });
 
     expect(edited).toMatchObject({ lat: -33.123456789, accuracyM: 4, positionSource: 'gps' });
+  });
+
+  test('gives no photo a typed position that was withdrawn before Save', async () => {
+    const { context, insertSample } = await createTestContext();
+    const sample = await insertSample({ lat: -33.5 });
+    const form = withTexts(await createEditForm(context, sample.id), { lat: '33.5' });
+    const photo = await importPhoto(context, { uri: 'file:///cache/picked.jpg', exif: null }, 'compressed');
+
+    await saveEdit(context, { ...addPhotoToForm({ ...form, isManual: true }, photo), isManual: false });
+
+    expect(await context.repository.listSamplePhotos(sample.id)).toMatchObject([{ lat: -33.5 }]);
+  });
+
+  test('clears placeName when the position changes', async () => {
+    const { context, insertSample } = await createTestContext();
+    const form = await createEditForm(context, (await insertSample({ placeName: 'Mill Creek' })).id);
+
+    expect(await saveSample(context, { form, position: GPS_POSITION })).toMatchObject({ placeName: null });
   });
 
   test('deletes the row and files of a removed photo', async () => {
