@@ -18,7 +18,8 @@ const CREDITS = [
   { name: 'EGM96 geoid', terms: 'NGA and NASA, public domain' },
   { name: 'Roboto Slab, Material Icons', terms: 'Google, Apache License 2.0' },
   { name: 'React Native, Expo, React Navigation, zustand', terms: 'MIT License' },
-  { name: 'JSZip, ExcelJS, piexif, date-fns', terms: 'MIT License' },
+  { name: 'JSZip, ExcelJS, fflate, piexif, Papa Parse, xmldom, Zod, date-fns', terms: 'MIT License' },
+  { name: 'togeojson, crc-32', terms: 'BSD and Apache Licenses' },
   { name: 'geodesy', terms: 'Chris Veness, MIT License' },
   { name: 'SQLite', terms: 'Public domain' },
 ];

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { colors } from '@/theme/colors';
 import { RADIUS, spacing } from '@/theme/metrics';
 
@@ -43,6 +44,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const palette = BUTTON_COLORS[isDisabled && variant !== 'text' ? 'disabled' : variant];
+  const hasRoomForIcon = !useIsNarrow() || variant !== 'secondary';
   const isProminent = variant === 'primary' || variant === 'danger';
   return (
     <Touchable
@@ -57,7 +59,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette.label} />}
-      {icon && !isBusy && <Icon name={icon} size={22} color={palette.label} />}
+      {icon && hasRoomForIcon && !isBusy && <Icon name={icon} size={22} color={palette.label} />}
       <AppText variant={isProminent ? 'heading' : 'control'} color={palette.label} style={styles.label}>
         {label}
       </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { colors } from '@/theme/colors';
 import { RADIUS, spacing } from '@/theme/metrics';
 
@@ -37,6 +38,7 @@ export function ChoiceChips<Value>({
   onChange,
   tone = 'light',
 }: ChoiceChipsProps<Value>): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -44,7 +46,7 @@ export function ChoiceChips<Value>({
           {label}
         </AppText>
       )}
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
+      <View role="radiogroup" aria-label={label} style={[styles.chips, isNarrow && styles.narrowChips]}>
         {choices.map((choice) => {
           const isSelected = choice.value === value;
           return (
@@ -54,10 +56,15 @@ export function ChoiceChips<Value>({
               aria-label={choice.label}
               aria-checked={isSelected}
               onPress={() => onChange(choice.value)}
-              style={[styles.chip, styles[tone], isSelected && styles.selected]}
+              style={[
+                styles.chip,
+                isNarrow && styles.narrowChip,
+                styles[tone],
+                isSelected && styles.selected,
+              ]}
             >
               <AppText
-                variant="control"
+                variant={isNarrow ? 'label' : 'control'}
                 color={isSelected ? colors.textOnPrimary : toneTextColors[tone].main}
               >
                 {choice.label}
@@ -82,6 +89,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     borderWidth: 1,
   },
+  narrowChips: { gap: spacing.xs },
+  narrowChip: { paddingHorizontal: 3 },
   light: { backgroundColor: colors.surface, borderColor: colors.inputBorder },
   onPrimary: { borderColor: colors.inputBorderOnPrimary },
   selected: { backgroundColor: colors.controlSelected, borderColor: colors.textOnPrimaryMuted },

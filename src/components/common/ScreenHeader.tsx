@@ -9,6 +9,9 @@ import { contentColumn, spacing } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// A longer title is set smaller, so that a 40-character sample ID shows whole.
+const LONG_TITLE_LENGTH = 24;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -38,7 +41,12 @@ export function ScreenHeader({
           onPress={() => navigation.goBack()}
         />
         <View style={styles.titles}>
-          <AppText role="heading" variant="title" color={colors.textOnPrimary} numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+            color={colors.textOnPrimary}
+            numberOfLines={3}
+          >
             {title}
           </AppText>
           {subtitle !== undefined && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Row } from '@/components/common/Row';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useSetting } from '@/hooks/useSetting';
 import { formatAccuracy, isAccuracyLow } from '@/services/location/fixRules';
 import { colors } from '@/theme/colors';
@@ -23,6 +24,7 @@ interface PositionReadoutProps {
 export function PositionReadout({ status, position, isStale = false }: PositionReadoutProps): ReactElement {
   const coordFormat = useSetting('coordFormat');
   const accuracyWarnM = useSetting('accuracyWarnM');
+  const narrowStyle = useIsNarrow() && styles.smallValue;
   const { altitude, accuracyM } = position;
   const parts = [
     ...getCoordinateParts(position, coordFormat),
@@ -49,7 +51,7 @@ export function PositionReadout({ status, position, isStale = false }: PositionR
             <AppText
               variant="heading"
               color={colors.textOnPrimary}
-              style={coordFormat === 'dd' && styles.largeValue}
+              style={[coordFormat === 'dd' && styles.largeValue, narrowStyle]}
             >
               {text}
             </AppText>
@@ -66,5 +68,6 @@ export function PositionReadout({ status, position, isStale = false }: PositionR
 const styles = StyleSheet.create({
   status: { flex: 1 },
   parts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  smallValue: { fontSize: 15, lineHeight: 22 },
   largeValue: { fontSize: 19, lineHeight: 26 },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
-import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { Touchable } from '@/components/common/Touchable';
@@ -13,6 +12,7 @@ import { SampleTitle } from '@/components/sample/SampleTitle';
 import { useServices } from '@/contexts/ServicesContext';
 import { useQuery } from '@/hooks/useQuery';
 import type { PositionTracker } from '@/services/location/positionTracker';
+import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
 import { MapCard, OffsetText } from './MapCard';
@@ -44,30 +44,44 @@ export function SelectedSampleCard({
   if (!sample) return null;
   return (
     <MapCard>
-      <Touchable
-        onPress={() => navigation.navigate('SampleDetail', { sampleUuid: sample.id })}
-        style={styles.link}
-      >
-        <SampleCover type={sample.type} fileUri={photos?.[0]?.fileUri ?? null} />
-        <View style={styles.labels}>
-          <Row>
-            <SampleTitle sample={sample} />
-          </Row>
-          {sample.description !== '' && (
-            <AppText variant="secondary" numberOfLines={1}>
-              {sample.description}
-            </AppText>
-          )}
-          <OffsetText tracker={tracker} target={sample} />
-        </View>
-        <Icon name="chevron-right" />
-      </Touchable>
-      <Button isCompact variant="secondary" icon="near-me" label="Go to" onPress={onGoTo} />
+      <Row>
+        <Touchable
+          onPress={() => navigation.navigate('SampleDetail', { sampleUuid: sample.id })}
+          style={styles.link}
+        >
+          <SampleCover type={sample.type} fileUri={photos?.[0]?.fileUri ?? null} />
+          <View style={styles.labels}>
+            <Row>
+              <SampleTitle sample={sample} />
+            </Row>
+            {sample.description !== '' && (
+              <AppText variant="secondary" numberOfLines={1}>
+                {sample.description}
+              </AppText>
+            )}
+            <OffsetText tracker={tracker} target={sample} />
+          </View>
+        </Touchable>
+        <Touchable aria-label="Go to" onPress={onGoTo} style={styles.goTo}>
+          <Icon name="near-me" color={colors.controlSelected} />
+          <AppText variant="tag" color={colors.controlSelected}>
+            Go to
+          </AppText>
+        </Touchable>
+      </Row>
     </MapCard>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  goTo: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.divider,
+  },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
+import { Row } from '@/components/common/Row';
 import { OffsetText } from '@/components/map/MapCard';
 import { useSetting } from '@/hooks/useSetting';
 import type { PositionTracker } from '@/services/location/positionTracker';
@@ -31,13 +32,15 @@ export function PlannedPointRow({ point, tracker, onPress }: PlannedPointRowProp
     <ListRow onPress={onPress}>
       <Icon {...STATUS_ICONS[status]} />
       <View style={styles.labels}>
-        <AppText variant="heading">{point.pointId}</AppText>
+        <Row style={styles.title}>
+          <AppText variant="heading" style={styles.pointId}>
+            {point.pointId}
+          </AppText>
+          <OffsetText tracker={tracker} target={point} />
+        </Row>
         <AppText variant="caption" color={colors.textMuted} numberOfLines={2}>
           {status === 'skipped' ? point.skipReason : formatCoordinates(point, coordFormat)}
         </AppText>
-      </View>
-      <View style={styles.offset}>
-        <OffsetText tracker={tracker} target={point} />
       </View>
     </ListRow>
   );
@@ -45,5 +48,6 @@ export function PlannedPointRow({ point, tracker, onPress }: PlannedPointRowProp
 
 const styles = StyleSheet.create({
   labels: { flex: 1 },
-  offset: { maxWidth: '42%' },
+  title: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  pointId: { flexShrink: 1 },
 });

@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/common/Banner';
-import { Button } from '@/components/common/Button';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
 import type { Basemap } from '@/hooks/useBasemap';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useSiteMapActions } from '@/hooks/useSiteMapActions';
 import { isBasemapUnavailable } from '@/services/map/basemap';
 import { colors } from '@/theme/colors';
-import { RADIUS, floatingShadow } from '@/theme/metrics';
+import { RADIUS, floatingShadow, spacing } from '@/theme/metrics';
 import type { MapCamera } from '@/types/map.types';
 import type { SiteMap } from '@/types/siteMap.types';
+
+const MESSAGE = 'Basemap unavailable offline';
 
 interface BasemapBannerProps {
   basemap: Basemap;
@@ -24,16 +27,28 @@ export function BasemapBanner({ basemap, viewport, onChosen }: BasemapBannerProp
   const { addMap } = useSiteMapActions(onChosen);
   if (!isBasemapUnavailable({ ...basemap, isConnected }, viewport)) return null;
   return (
-    <View style={styles.card}>
-      <Banner icon="cloud-off" message="Basemap unavailable offline" />
-      <View style={styles.action}>
-        <Button variant="text" icon="add" label="Add a map" onPress={addMap} />
+    <Touchable aria-label="Add a map" accessibilityHint={MESSAGE} onPress={addMap} style={styles.card}>
+      <Icon name="cloud-off" size={20} />
+      <View style={styles.labels}>
+        <AppText variant="secondary">{MESSAGE}</AppText>
+        <AppText variant="label" color={colors.controlSelected}>
+          Add a map
+        </AppText>
       </View>
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...floatingShadow, borderRadius: RADIUS, backgroundColor: colors.warningSurface },
-  action: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.highlight },
+  card: {
+    ...floatingShadow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+    borderRadius: RADIUS,
+    backgroundColor: colors.warningSurface,
+  },
+  labels: { flex: 1 },
 });
