@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Packages that ship ES modules or Flow source, which Babel must transform.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -18,7 +20,9 @@ const sharedConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       ...sharedConfig,

@@ -7,7 +7,7 @@ const SIMULATED_ALTITUDE_ACCURACY_M = 6;
 
 type Position = Omit<PositionReading, 'timestampMs'>;
 
-export interface PositionSource {
+interface PositionSource {
   /** Null while there is no signal. */
   getPosition(): Position | null;
   close(): void;

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -52,6 +52,9 @@ export function MapScreen({ navigation, route }: RootScreenProps<'Map'>): ReactE
     [query.data, targetId],
   );
 
+  // The back gesture closes the search first.
+  usePreventRemove(searchText !== null, () => setSearchText(null));
+
   const showSearchResult = useCallback(
     (sampleUuid: string) => {
       Keyboard.dismiss();
@@ -73,7 +76,7 @@ export function MapScreen({ navigation, route }: RootScreenProps<'Map'>): ReactE
         onSearchChange={setSearchText}
       />
       <View style={styles.body}>
-        <View aria-hidden={searchText !== null} style={styles.body}>
+        <View collapsable={false} aria-hidden={searchText !== null} style={styles.body}>
           <MeasuredView testID="map-area" style={styles.map}>
             {(size) => <SurveyMap {...{ projectId, pins, focus, target, size, basemap, store, tracker }} />}
           </MeasuredView>

@@ -40,7 +40,11 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <TabScreen title="Settings">
-      <KeyboardAwareScrollView bottomOffset={TOUCH_TARGET} contentContainerStyle={paddedContent}>
+      <KeyboardAwareScrollView
+        keyboardShouldPersistTaps="handled"
+        bottomOffset={TOUCH_TARGET}
+        contentContainerStyle={paddedContent}
+      >
         <SettingCard
           title="Coordinate display"
           example={formatCoordinates(EXAMPLE_COORDINATES, settings.coordFormat)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
+import { RadioIcon } from '@/components/common/RadioIcon';
 import { Touchable } from '@/components/common/Touchable';
 import { listDifferences } from '@/services/backup/conflictDifferences';
 import type { SampleConflict } from '@/services/backup/restorePlan';
@@ -36,10 +36,7 @@ export function ConflictChoice({ conflict, isBackupChosen, onChange }: ConflictC
             onPress={() => onChange(side === 'backup')}
             style={[styles.option, isSelected && styles.selected]}
           >
-            <Icon
-              name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-              color={colors.controlSelected}
-            />
+            <RadioIcon isSelected={isSelected} />
             <View style={styles.labels}>
               <AppText variant="label">
                 {SIDE_LABELS[side]} · {formatDayAndTime(conflict[side].sample.updatedAt)}

@@ -29,6 +29,7 @@ export function Banner({ message, severity = 'warning', icon, action, style }: B
   return (
     <Row
       role="alert"
+      aria-live="polite"
       style={[styles.banner, action && styles.withAction, { backgroundColor: appearance.background }, style]}
     >
       <Icon name={icon ?? appearance.icon} size={22} color={appearance.iconColor} />

@@ -14,7 +14,7 @@ interface FieldMessageProps {
 
 export function FieldMessage({ message, severity = 'error' }: FieldMessageProps): ReactElement {
   return (
-    <Row role="alert">
+    <Row role="alert" aria-live="polite">
       <Icon name={severity} size={18} color={colors[severity]} />
       <AppText variant="secondary" color={colors[severity]} style={styles.message}>
         {message}

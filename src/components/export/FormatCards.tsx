@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { RadioIcon } from '@/components/common/RadioIcon';
 import { Touchable } from '@/components/common/Touchable';
 import { FORMAT_DEFINITIONS } from '@/services/export/exportFormats';
 import { colors } from '@/theme/colors';
@@ -51,10 +52,7 @@ export function FormatCards({ value, onChange }: FormatCardsProps): ReactElement
                 {description}
               </AppText>
             </View>
-            <Icon
-              name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-              color={isSelected ? colors.controlSelected : colors.inputBorder}
-            />
+            <RadioIcon isSelected={isSelected} />
           </Touchable>
         );
       })}

@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   scroll: { flexGrow: 0 },
-  content: { padding: 20, paddingBottom: spacing.lg, gap: spacing.md },
-  actions: { paddingHorizontal: 20, paddingBottom: spacing.lg, gap: spacing.sm },
+  content: { padding: 20, paddingBottom: spacing.sm, gap: spacing.md },
+  actions: { paddingTop: spacing.sm, paddingHorizontal: 20, paddingBottom: spacing.lg, gap: spacing.sm },
 });

@@ -25,6 +25,7 @@ export function GuidanceArrow({ guidance }: { guidance: Guidance | null }): Reac
   const rotation = Math.round(getArrowRotation(guidance.bearing, heading));
   return (
     <View
+      accessible
       role="img"
       aria-label={`${rotation}° clockwise from ${heading === null ? 'north' : 'ahead'}`}
       style={styles.dial}

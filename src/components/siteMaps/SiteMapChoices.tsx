@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { Icon } from '@/components/common/Icon';
+import { RadioIcon } from '@/components/common/RadioIcon';
 import { Touchable } from '@/components/common/Touchable';
 import { useSetting } from '@/hooks/useSetting';
 import { useSiteMapActions } from '@/hooks/useSiteMapActions';
@@ -30,10 +30,7 @@ function ChoiceRow({ label, isSelected, isDisabled = false, onPress }: ChoiceRow
       onPress={onPress}
       style={styles.row}
     >
-      <Icon
-        name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-        color={isSelected ? colors.controlSelected : colors.inputBorder}
-      />
+      <RadioIcon isSelected={isSelected} />
       <AppText numberOfLines={2} color={isDisabled ? colors.textMuted : colors.text} style={styles.label}>
         {label}
       </AppText>

@@ -4,7 +4,7 @@ import { openPreview } from './openPreview';
 import { captureDownload } from './previewFiles';
 
 /** The page object: the app's controls by role and label, and the steps that many tests share. */
-export class AppPage {
+class AppPage {
   constructor(readonly page: Page) {}
 
   /** Screens lower in the stack stay mounted, so only visible elements count. */
