@@ -25,7 +25,7 @@ export interface ExportOptions {
   customRange: Record<keyof DateRange, string>;
 }
 
-export type ExportRun =
+type ExportRun =
   | { status: 'idle' }
   | { status: 'building'; progress: ExportProgress }
   | { status: 'cancelling' }

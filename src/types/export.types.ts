@@ -5,7 +5,7 @@ import type { Sample } from './sample.types';
 
 export const EXPORT_FORMATS = ['kmz', 'pdf', 'xlsx', 'csv', 'geojson'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
-export type ExportStatus = 'pending' | 'building' | 'done' | 'failed';
+type ExportStatus = 'pending' | 'building' | 'done' | 'failed';
 
 /** Inclusive local capture dates as YYYY-MM-DD; null leaves that end open. */
 export interface DateRange {
@@ -21,7 +21,7 @@ export interface ExportRequest extends DateRange {
   hasSmallPhotos?: boolean;
 }
 
-export interface ExportFileSummary {
+interface ExportFileSummary {
   sizeBytes: number;
   sampleCount: number;
   /** `Sample.sampleId` of each sample with a photo that was left out because its file is missing. */

@@ -46,7 +46,7 @@ export interface DocumentPicker {
 
 export type ReadOnlyDatabase = Pick<SqlConnection, 'executeQuery' | 'close'>;
 
-export interface TranscodeRequest {
+interface TranscodeRequest {
   /** A picker's URI, or `FileStorage.resolveUri` of a stored file. The source is left in place. */
   sourceUri: string;
   outputPath: string;

@@ -28,11 +28,11 @@ export function formatDms(degrees: number, axis: CoordinateAxis): string {
 }
 
 /** Replaces the ASCII hyphen with U+2212, which is legible in sunlight. For screens only. */
-export function toDisplayMinus(numberText: string): string {
+function toDisplayMinus(numberText: string): string {
   return numberText.replace('-', '−');
 }
 
-export interface CoordinatePart {
+interface CoordinatePart {
   label: string;
   text: string;
   /** Where the label is not shown; defaults to `text`. */

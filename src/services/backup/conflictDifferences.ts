@@ -5,7 +5,7 @@ import { formatCoordinates } from '@/utils/coordinateFormat';
 
 import type { SampleConflict, SampleVersion } from './restorePlan';
 
-export interface FieldDifference {
+interface FieldDifference {
   label: string;
   stored: string;
   backup: string;

@@ -9,7 +9,7 @@ import { OBSERVATION_FIELDS } from '@/types/sample.types';
 import { formatDecimalDegrees } from '@/utils/coordinateFormat';
 import { formatUtcOffset, toWallClockDate } from '@/utils/localTime';
 
-export interface PhotoRow {
+interface PhotoRow {
   sampleId: string;
   photo: ExportPhoto;
 }

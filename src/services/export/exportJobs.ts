@@ -3,7 +3,7 @@ import { getFileName, getProjectExportDirectory, getTemporaryPath } from '@/serv
 import type { ExportFile, ExportJob } from '@/types/export.types';
 
 export const KEPT_DONE_JOB_COUNT = 5;
-export const KEPT_FAILED_JOB_COUNT = 2;
+const KEPT_FAILED_JOB_COUNT = 2;
 
 const REQUEST_FIELDS = ['format', 'includePhotos', 'hasSmallPhotos', 'from', 'to'] as const;
 

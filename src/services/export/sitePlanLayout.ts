@@ -21,7 +21,7 @@ const DENSITY_CELL_SIZE = 40;
 // placeLabels compares every candidate with every pin. This bounds the product of the two counts.
 const MAX_CANDIDATE_PIN_PAIRS = 250_000;
 
-export interface PlanPin {
+interface PlanPin {
   sampleId: string;
   type: SampleType;
   point: ScreenPoint;

@@ -48,7 +48,7 @@ function matchAngle(normalizedText: string): Angle | null {
   };
 }
 
-export function checkCoordinateRange(degrees: number, axis: CoordinateAxis): ParseResult<number> {
+function checkCoordinateRange(degrees: number, axis: CoordinateAxis): ParseResult<number> {
   const { name, limit } = AXES[axis];
   return Math.abs(degrees) <= limit
     ? { value: degrees }

@@ -12,7 +12,7 @@ const POLL_INTERVAL_MS = 2_000;
 
 export type LocationAccess = 'checking' | 'undetermined' | 'denied' | 'disabled' | 'approximate' | 'granted';
 
-export interface PositionState {
+interface PositionState {
   access: LocationAccess;
   /** The last current fix since the tracker was created. It may have become stale since. */
   fix: PositionFix | null;

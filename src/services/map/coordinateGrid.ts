@@ -38,7 +38,7 @@ export interface GridLabel {
 }
 
 /** The multiples of `step` from `min` to `max`. */
-export function listMultiples(min: number, max: number, step: number): number[] {
+function listMultiples(min: number, max: number, step: number): number[] {
   const firstIndex = Math.ceil(min / step);
   return Array.from(
     { length: Math.floor(max / step) - firstIndex + 1 },

@@ -13,7 +13,7 @@ const STACK_RADIUS = 8;
 const SAME_POINT_DISTANCE_M = 1.5;
 const CLUSTER_FIT_PADDING = { x: 80, y: 120 };
 
-export type PinAction<Point> =
+type PinAction<Point> =
   | { kind: 'clear' }
   | { kind: 'select'; point: Point }
   | { kind: 'list'; points: Point[] }

@@ -12,7 +12,7 @@ export const AXIS_LABELS = {
   utm: { xColumn: 'Easting', yColumn: 'Northing' },
 } as const;
 
-export type AxisField = 'xColumn' | 'yColumn';
+type AxisField = 'xColumn' | 'yColumn';
 
 /** In the order in which people say them. */
 export const AXIS_FIELDS: Record<CoordinateFormat, AxisField[]> = {

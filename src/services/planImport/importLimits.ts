@@ -3,7 +3,7 @@ import { formatInteger } from '@/utils/text';
 
 const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1e6;
-export const MAX_POINT_COUNT = 20_000;
+const MAX_POINT_COUNT = 20_000;
 
 export function checkFileSize(sizeBytes: number): void {
   if (sizeBytes <= MAX_FILE_BYTES) return;

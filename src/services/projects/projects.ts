@@ -14,7 +14,7 @@ import { DEFAULT_PROJECT_OPTIONS } from './projectOptions';
 const MAX_PLOT_POINT_COUNT = 120;
 
 /** As typed. */
-export type ProjectInput = Record<'name' | 'site' | 'idPrefix', string>;
+type ProjectInput = Record<'name' | 'site' | 'idPrefix', string>;
 
 export function validateProjectInput(input: ProjectInput): FieldErrors<keyof ProjectInput> {
   return {

@@ -5,7 +5,7 @@ import { normalizeKey } from '@/utils/text';
 
 const MAX_SUGGESTION_COUNT = 6;
 
-export type ObservationSuggestions = Partial<Record<ObservationField, string[]>>;
+type ObservationSuggestions = Partial<Record<ObservationField, string[]>>;
 
 /** The project's most used values of each field. Of values that differ only in case, the most used one is offered. */
 export async function loadObservationSuggestions(

@@ -12,7 +12,7 @@ interface Correction {
   coordinates: Coordinates;
 }
 
-export interface PositionOutlier {
+interface PositionOutlier {
   /** To the nearest other sample. */
   distanceM: number;
   /** The typing mistake whose reversal brings the position back, if there is one. */

@@ -10,7 +10,7 @@ export type SampleLogItem =
   | { kind: 'day'; key: string; dayStart: string; sampleCount: number }
   | { kind: 'sample'; key: string; entry: SampleLogEntry };
 
-export interface SampleLog {
+interface SampleLog {
   items: SampleLogItem[];
   hasMore: boolean;
 }

@@ -4,7 +4,7 @@ import type { Settings } from '@/types/settings.types';
 
 const MAX_ACCURACY_WARNING_M = 1000;
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   coordFormat: 'dd',
   photoQuality: 'compressed',
   accuracyWarnM: 20,

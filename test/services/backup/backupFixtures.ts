@@ -5,7 +5,7 @@ import { createServiceContext } from '@/services/serviceContext';
 
 import { createFakePlatform } from '../../fakes/fakePlatform';
 
-export const MERGE = { mode: 'merge', backupSampleIds: [] };
+const MERGE = { mode: 'merge', backupSampleIds: [] };
 
 export function buildJobControl(overrides = {}) {
   return { signal: new AbortController().signal, onProgress: () => {}, ...overrides };

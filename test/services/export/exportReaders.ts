@@ -35,7 +35,7 @@ export function parseHtml(html) {
 }
 
 /** The label and value rows under `node`, by label. */
-export function readFieldRows(node) {
+function readFieldRows(node) {
   const rows = findElements(node, 'th').map((header) => [header.textContent, header.nextSibling.textContent]);
   return Object.fromEntries(rows);
 }
