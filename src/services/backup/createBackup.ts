@@ -7,10 +7,12 @@ import { throwIfCancelled, type JobControl } from '@/services/jobs';
 import { writeThumbnail } from '@/services/photos/photoFiles';
 import type { ServiceContext } from '@/services/serviceContext';
 import { requireRecord } from '@/services/storage/requireRecord';
+import { StorageFullError, detectFullStorage } from '@/services/storage/storageErrors';
 import { getThumbnailPath, listPhotoFilePaths } from '@/services/storage/storagePaths';
 import type { Photo } from '@/types/photo.types';
 import type { Sample } from '@/types/sample.types';
 import { groupByKey } from '@/utils/arrays';
+import { logError } from '@/utils/errors';
 
 import {
   BACKUP_FORMAT,
@@ -34,7 +36,20 @@ export interface Backup {
   sampleIdsWithMissingPhotos: string[];
 }
 
-/** The photos whose files exist. A missing thumbnail is made again. */
+/** Makes a missing thumbnail again. False when that fails, so that one corrupt photo cannot block every backup. */
+async function ensureThumbnail(context: ServiceContext, photoPath: string): Promise<boolean> {
+  if (await context.fileStorage.getFileSize(getThumbnailPath(photoPath))) return true;
+  try {
+    await detectFullStorage(context.fileStorage, () => writeThumbnail(context, photoPath));
+    return true;
+  } catch (error) {
+    if (error instanceof StorageFullError) throw error;
+    logError(`writeThumbnail(${photoPath})`, error);
+    return false;
+  }
+}
+
+/** The photos that have a file and a thumbnail. */
 async function listIntactPhotos(
   context: ServiceContext,
   photos: Photo[],
@@ -46,9 +61,7 @@ async function listIntactPhotos(
     throwIfCancelled(signal);
     await yieldIfDue();
     if (!(await context.fileStorage.getFileSize(photo.fileUri))) continue;
-    if (!(await context.fileStorage.getFileSize(getThumbnailPath(photo.fileUri))))
-      await writeThumbnail(context, photo.fileUri);
-    intactPhotos.push(photo);
+    if (await ensureThumbnail(context, photo.fileUri)) intactPhotos.push(photo);
   }
   return intactPhotos;
 }

@@ -4,6 +4,7 @@ import { unzipSync } from 'fflate';
 import { describeBackupStatus } from '@/services/backup/backupStatus';
 import { createBackup, recordBackup } from '@/services/backup/createBackup';
 import { JobCancelledError } from '@/services/jobs';
+import { getThumbnailPath } from '@/services/storage/storagePaths';
 
 import { PROPERTY_SETTINGS } from '../../support/propertySettings';
 import { createTestContext } from '../../support/testContext';
@@ -121,4 +122,16 @@ test('the status counts the samples changed since the recorded backup', async ()
   await insertSample({ sampleId: 'SS-3', updatedAt: new Date(Date.now() + 1).toISOString() });
 
   expect(await getStatus()).toMatch(/^Backed up .* · 1 sample changed since$/);
+});
+
+test('names the sample whose photo has no thumbnail and cannot be decoded', async () => {
+  const { context, project, insertSample, insertPhoto } = await createTestContext();
+  const photo = await insertPhoto(await insertSample());
+  await context.fileStorage.deleteFile(getThumbnailPath(photo.fileUri));
+  jest.spyOn(context.imageProcessor, 'transcodeToJpeg').mockRejectedValue(new Error('Decode failed'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+  const backup = await createBackup(context, project.id, buildJobControl());
+
+  expect(backup).toMatchObject({ sampleCount: 1, sampleIdsWithMissingPhotos: ['SS-001'] });
 });
