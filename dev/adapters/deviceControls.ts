@@ -8,6 +8,6 @@ export const deviceControls: DeviceControls = {
   generateUuid: () => crypto.randomUUID(),
   // The preview has no haptics, system settings or screen timeout, so these calls are only logged.
   playHaptic: async (kind) => console.info(`DeviceControls.playHaptic(${kind})`),
-  openSystemSettings: async () => console.info('DeviceControls.openSystemSettings()'),
+  openSystemSettings: async (page) => console.info(`DeviceControls.openSystemSettings(${page})`),
   setKeepAwake: async (tag, isActive) => console.info(`DeviceControls.setKeepAwake(${tag}, ${isActive})`),
 };

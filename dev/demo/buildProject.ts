@@ -1,7 +1,6 @@
 import { addHours, startOfDay, subDays } from 'date-fns';
 
 import { DEFAULT_PROJECT_OPTIONS } from '@/services/projects/projectOptions';
-import { EMPTY_PROGRAMME_FIELDS } from '@/services/samples/programmeFields';
 import type { Project } from '@/types/project.types';
 import type { Sample } from '@/types/sample.types';
 import { getDeviceOffsetMinutes } from '@/utils/localTime';
@@ -61,7 +60,15 @@ export function buildSamples(template: ProjectTemplate, now: Date): DemoSample[]
       capturedAt,
       capturedAtOffsetMinutes: getDeviceOffsetMinutes(captureDate),
       placeName: null,
-      ...EMPTY_PROGRAMME_FIELDS,
+      collectedBy: null,
+      locationId: null,
+      depthFrom: null,
+      depthTo: null,
+      depthUnit: null,
+      qcRole: 'primary',
+      plannedId: null,
+      originalUuid: null,
+      originalSampleId: null,
       createdAt: capturedAt,
       updatedAt: capturedAt,
     };

@@ -7,8 +7,9 @@ import { useOpenSystemSettings } from './useOpenSystemSettings';
 export function useEnableLocation(tracker: PositionTracker): () => void {
   const { runAction } = useDialogs();
   const openSystemSettings = useOpenSystemSettings();
-  return () =>
-    tracker.store.getState().access === 'undetermined'
-      ? runAction('Location could not be switched on', tracker.requestPermission)
-      : openSystemSettings();
+  return () => {
+    const { access } = tracker.store.getState();
+    if (access === 'undetermined') runAction('Location could not be switched on', tracker.requestPermission);
+    else openSystemSettings(access === 'disabled' ? 'location' : 'app');
+  };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { MAX_FIX_AGE_MS } from '@/services/location/fixRules';
+import { MAX_FIX_AGE_MS, isFixStale } from '@/services/location/fixRules';
 import type { PositionTracker } from '@/services/location/positionTracker';
 import type { PositionFix } from '@/types/location.types';
 
@@ -12,7 +12,11 @@ export function useLiveFix(tracker: PositionTracker): { fix: PositionFix | null;
 
   useEffect(() => {
     if (!fix) return undefined;
-    const timer = setTimeout(() => setStaleFix(fix), fix.receivedAtMs + MAX_FIX_AGE_MS - Date.now());
+    const nowMs = Date.now();
+    const timer = setTimeout(
+      () => setStaleFix(fix),
+      isFixStale(fix, nowMs) ? 0 : fix.receivedAtMs + MAX_FIX_AGE_MS - nowMs,
+    );
     return () => clearTimeout(timer);
   }, [fix]);
 

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { PinLabelView } from '@/components/map/PinLabelView';
 import { groupPins } from '@/services/map/clustering';
+import type { Box } from '@/services/map/labelPlacement';
 import { PIN_KIND_LABELS, isPlannedPin } from '@/services/map/mapPins';
 import { buildPinOverlay, buildSelectionOverlay } from '@/services/map/overlays';
 import { buildPinLabels } from '@/services/map/pinLabels';
@@ -23,6 +24,8 @@ interface MapPinsOptions {
   store: MapStore;
   points: MapPin[];
   viewport: MapViewport;
+  /** Must be memoised. */
+  obstacles: Box[];
   moveCamera: (camera: MapCamera) => void;
 }
 
@@ -34,7 +37,7 @@ interface MapPins {
 }
 
 /** The clustered pins of the view, their labels, and what tapping them does. */
-export function useMapPins({ store, points, viewport, moveCamera }: MapPinsOptions): MapPins {
+export function useMapPins({ store, points, viewport, obstacles, moveCamera }: MapPinsOptions): MapPins {
   const { showMenu } = useDialogs();
   const fontSize =
     LABEL_FONT_SIZE * Math.min(MAX_LABEL_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
@@ -77,14 +80,14 @@ export function useMapPins({ store, points, viewport, moveCamera }: MapPinsOptio
 
   const markers = useMemo(
     () =>
-      buildPinLabels(groups, viewport, { fontSize, areNamesVisible, selectedId }).map((label) => ({
+      buildPinLabels(groups, viewport, { fontSize, areNamesVisible, selectedId, obstacles }).map((label) => ({
         id: label.id,
         coordinates: label.coordinates,
         offset: label.offset,
         element: <PinLabelView label={label} fontSize={fontSize} />,
         onPress: () => handleTap(label.coordinates),
       })),
-    [areNamesVisible, fontSize, groups, handleTap, selectedId, viewport],
+    [areNamesVisible, fontSize, groups, handleTap, obstacles, selectedId, viewport],
   );
 
   return { overlays, markers, selectedPoint, handleTap };

@@ -50,7 +50,7 @@ export function usePhotoPicking(store: SampleFormStore): PhotoPicking {
     setNotices([]);
     const result = await openPicker(source);
     if (result.status === 'denied') {
-      const action = { label: 'Settings', onPress: openSystemSettings };
+      const action = { label: 'Settings', onPress: () => openSystemSettings('app') };
       setNotices([{ icon: 'no-photography', message: DENIED_MESSAGES[source], action }]);
     } else if (result.status === 'picked') {
       const messages = await attachPhotos(services, store, result.photos, photoQuality);

@@ -2,8 +2,9 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { openSettings } from 'expo-linking';
+import { openSettings, sendIntent } from 'expo-linking';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 
 import type { DeviceControls, HapticKind } from '@/types/platform.types';
 
@@ -20,7 +21,11 @@ export function createDeviceControls(): DeviceControls {
     regionCode: getLocales()[0].regionCode,
     generateUuid: randomUUID,
     playHaptic: (kind) => notificationAsync(FEEDBACK_TYPES[kind]),
-    openSystemSettings: openSettings,
+    // iOS lets an app open only its own page.
+    openSystemSettings: (page) =>
+      page === 'location' && Platform.OS === 'android'
+        ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : openSettings(),
     setKeepAwake: (tag, isActive) => (isActive ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag)),
   };
 }

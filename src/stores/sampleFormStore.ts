@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { refineInitialFix } from '@/services/location/captureFix';
+import { isFirstFixLate, refineInitialFix } from '@/services/location/captureFix';
 import { isFixStale } from '@/services/location/fixRules';
 import type { PositionTracker } from '@/services/location/positionTracker';
 import { addPhotoToForm } from '@/services/samples/formPhotos';
@@ -71,7 +71,10 @@ export function createSampleFormStore(
 
   const followTracker = (): Unsubscribe =>
     tracker.store.subscribe(({ fix, access }, previous) => {
-      if (fix !== previous.fix) offerFix(fix);
+      if (fix && fix !== previous.fix) {
+        if (isFirstFixLate(getForm(), fix)) updateForm({ isResumed: true });
+        offerFix(fix);
+      }
       if ((access === 'denied') !== (previous.access === 'denied')) followPermission(access === 'denied');
     });
 

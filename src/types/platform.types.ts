@@ -99,13 +99,16 @@ export interface BundledAssets {
 
 export type HapticKind = 'success' | 'error';
 
+export type SettingsPage = 'app' | 'location';
+
 export interface DeviceControls {
   appVersion: string;
   /** ISO 3166-1 alpha-2 code of the device's region. */
   regionCode: string | null;
   generateUuid(): string;
   playHaptic(kind: HapticKind): Promise<void>;
-  openSystemSettings(): Promise<void>;
+  /** "app" has this app's permissions; "location" has the phone's location switch. */
+  openSystemSettings(page: SettingsPage): Promise<void>;
   /** The screen stays on while any `tag` is active. Tags are not counted. */
   setKeepAwake(tag: string, isActive: boolean): Promise<void>;
 }

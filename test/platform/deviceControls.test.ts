@@ -2,7 +2,8 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { openSettings } from 'expo-linking';
+import { openSettings, sendIntent } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { createDeviceControls } from '@/platform/deviceControls';
 
@@ -10,7 +11,7 @@ jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
 const { getLocales } = jest.requireMock('expo-localization');
@@ -50,9 +51,17 @@ test.each(['success', 'error'] as const)('plays the %s notification haptic', asy
 });
 
 test('opens the system settings', async () => {
-  await createDeviceControls().openSystemSettings();
+  await createDeviceControls().openSystemSettings('app');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('opens the location switch on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await createDeviceControls().openSystemSettings('location');
+
+  expect(sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
 });
 
 test('activates keep-awake for a tag', async () => {

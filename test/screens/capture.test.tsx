@@ -49,6 +49,17 @@ describe('the position', () => {
     expect(await listSamples()).toEqual([]);
   });
 
+  test('is not taken without a question from a first fix that comes long after the first input', async () => {
+    await openCapture(testContext);
+    await typeInto('Description', 'Adit wall');
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 20 * 60_000);
+    await emitReading(platform);
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Are you at this sample?')).toBeOnTheScreen();
+  });
+
   test('fills both fields from a pasted pair', async () => {
     await openCapture(testContext);
     await pressControl('Manual coordinates', 'switch');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { moveNorth } from '../support/formBuilders';
 import { emitReading, openEdit, pressControl } from '../support/renderApp';
@@ -18,6 +19,19 @@ test('leaves the GPS off', async () => {
   const { platform } = await editSampleWithPhotos(0);
 
   expect(platform.geolocation.getWatchCount()).toBe(0);
+});
+
+test('shows photos from the document directory of this launch', async () => {
+  const testContext = await createTestContext();
+  const sample = await testContext.insertSample();
+  const photo = await testContext.insertPhoto(sample);
+  testContext.platform.fileStorage.rootUri = 'file:///moved/';
+
+  await openEdit(testContext, sample);
+
+  expect(screen.UNSAFE_getAllByType(Image).at(-1).props.source.uri).toBe(
+    `file:///moved/photos/${photo.id}.thumb.jpg`,
+  );
 });
 
 test('keeps a removed photo when the edit is discarded', async () => {

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_PROJECT_OPTIONS } from '@/services/projects/projectOptions';
-import { EMPTY_PROGRAMME_FIELDS } from '@/services/samples/programmeFields';
 import { getPhotoPath } from '@/services/storage/storagePaths';
 
 const DEFAULT_TIME = '2026-03-01T02:00:00.000Z';
@@ -41,7 +40,15 @@ export function buildSample(projectId, overrides = {}) {
     condition: null,
     notes: '',
     placeName: null,
-    ...EMPTY_PROGRAMME_FIELDS,
+    collectedBy: null,
+    locationId: null,
+    depthFrom: null,
+    depthTo: null,
+    depthUnit: null,
+    qcRole: 'primary',
+    plannedId: null,
+    originalUuid: null,
+    originalSampleId: null,
     createdAt: DEFAULT_TIME,
     updatedAt: DEFAULT_TIME,
     ...overrides,

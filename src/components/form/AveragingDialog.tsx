@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
@@ -25,7 +24,6 @@ interface AveragingDialogProps {
 
 export function AveragingDialog({ onAccept, onClose }: AveragingDialogProps): ReactElement {
   const tracker = usePositionTracker({ isEnabled: true, shouldRequestPermission: true });
-  const access = useStore(tracker.store, (state) => state.access);
   const [durationS, setDurationS] = useState(30);
   const { phase, remainingS, average, startAveraging } = useAveraging(tracker, durationS);
   const hasResult = phase === 'finished' && average !== null;
@@ -51,7 +49,7 @@ export function AveragingDialog({ onAccept, onClose }: AveragingDialogProps): Re
         />
       }
     >
-      <LocationAccessBanner access={access} />
+      <LocationAccessBanner tracker={tracker} />
       {phase === 'finished' && !average && (
         <Banner message="No GPS fix arrived. Stand under open sky and start again." />
       )}

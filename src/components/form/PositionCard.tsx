@@ -57,7 +57,7 @@ export function PositionCard({ store }: SampleFormProps): ReactElement {
     <View style={styles.ground}>
       <View style={styles.column}>
         <Card tone="onPrimary" style={styles.card}>
-          {!fixedPosition && <LocationAccessBanner access={access} />}
+          {!fixedPosition && <LocationAccessBanner tracker={store.tracker} />}
           {!isManual &&
             (position ? (
               <PositionReadout status={status} position={position} />

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -24,7 +23,6 @@ interface RecaptureDialogProps {
 
 export function RecaptureDialog({ oldPosition, onAccept, onClose }: RecaptureDialogProps): ReactElement {
   const tracker = usePositionTracker({ isEnabled: true, shouldRequestPermission: true });
-  const access = useStore(tracker.store, (state) => state.access);
   const { fix, isStale } = useLiveFix(tracker);
   const currentFix = isStale ? null : fix;
 
@@ -48,7 +46,7 @@ export function RecaptureDialog({ oldPosition, onAccept, onClose }: RecaptureDia
     >
       <PositionComparison positions={[{ label: 'Old position', position: oldPosition }]} />
       <Card style={styles.liveCard}>
-        <LocationAccessBanner access={access} />
+        <LocationAccessBanner tracker={tracker} />
         <LivePosition tracker={tracker} />
       </Card>
       {currentFix && (

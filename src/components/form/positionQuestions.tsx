@@ -32,7 +32,7 @@ async function confirmFix({ askQuestion }: Dialogs, decision: FixDecision): Prom
       return askQuestion({
         title: 'Are you at this sample?',
         message:
-          'It had no position when you left it. If you have moved since, type its coordinates instead.',
+          'There was no GPS fix when you started it. If you have moved since, type its coordinates instead.',
         details: <PositionComparison positions={[{ label: 'Where I am now', position: decision.fix }]} />,
         answers: [{ value: decision.fix, label: 'Use this position' }],
         dismissLabel: 'Keep editing',

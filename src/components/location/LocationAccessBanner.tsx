@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { Banner } from '@/components/common/Banner';
-import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
-import type { LocationAccess } from '@/services/location/positionTracker';
+import { useEnableLocation } from '@/hooks/useEnableLocation';
+import type { LocationAccess, PositionTracker } from '@/services/location/positionTracker';
 
 const ACCESS_MESSAGES: Partial<Record<LocationAccess, string>> = {
   denied: 'Location access is off. You can type coordinates instead.',
@@ -10,15 +11,11 @@ const ACCESS_MESSAGES: Partial<Record<LocationAccess, string>> = {
   approximate: 'Only your approximate location is shared. Allow precise location.',
 };
 
-export function LocationAccessBanner({ access }: { access: LocationAccess }): ReactElement | null {
-  const openSystemSettings = useOpenSystemSettings();
-  const message = ACCESS_MESSAGES[access];
+export function LocationAccessBanner({ tracker }: { tracker: PositionTracker }): ReactElement | null {
+  const enableLocation = useEnableLocation(tracker);
+  const message = ACCESS_MESSAGES[useStore(tracker.store, (state) => state.access)];
   if (message === undefined) return null;
   return (
-    <Banner
-      icon="location-off"
-      message={message}
-      action={{ label: 'Settings', onPress: openSystemSettings }}
-    />
+    <Banner icon="location-off" message={message} action={{ label: 'Settings', onPress: enableLocation }} />
   );
 }

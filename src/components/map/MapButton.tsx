@@ -6,6 +6,8 @@ import { IconButton } from '@/components/common/IconButton';
 import { colors } from '@/theme/colors';
 import { RADIUS, floatingShadow } from '@/theme/metrics';
 
+export const MAP_BUTTON_SIZE = 52;
+
 interface MapButtonProps {
   icon: IconName;
   label: string;
@@ -20,8 +22,8 @@ export function MapButton({ isMain = false, ...props }: MapButtonProps): ReactEl
 const styles = StyleSheet.create({
   button: {
     ...floatingShadow,
-    width: 52,
-    height: 52,
+    width: MAP_BUTTON_SIZE,
+    height: MAP_BUTTON_SIZE,
     borderRadius: RADIUS,
     backgroundColor: colors.background,
   },

@@ -6,12 +6,23 @@ import { useDialogs } from '@/hooks/useDialogs';
 import { useEnableLocation } from '@/hooks/useEnableLocation';
 import type { MapCameraControls } from '@/hooks/useMapCamera';
 import type { PositionTracker } from '@/services/location/positionTracker';
+import type { Box } from '@/services/map/labelPlacement';
 import type { MapStore } from '@/stores/mapStore';
 import { spacing } from '@/theme/metrics';
-import type { MapPin } from '@/types/map.types';
+import type { MapPin, ViewSize } from '@/types/map.types';
 
 import { LayersDialog } from './LayersDialog';
-import { MapButton } from './MapButton';
+import { MAP_BUTTON_SIZE, MapButton } from './MapButton';
+
+/** Where the buttons are, so that pin labels stay out from under them. */
+export function listButtonBoxes(view: ViewSize): Box[] {
+  const width = MAP_BUTTON_SIZE + spacing.md;
+  const columnHeight = 3 * (MAP_BUTTON_SIZE + spacing.sm) + spacing.xs;
+  return [
+    { x: width / 2, y: width / 2, width, height: width },
+    { x: view.width - width / 2, y: columnHeight / 2, width, height: columnHeight },
+  ];
+}
 
 interface MapButtonsProps {
   projectId: string;

@@ -4,16 +4,35 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/common/AppText';
 import { placeGridLabels, type GridLine } from '@/services/map/coordinateGrid';
+import { estimateLabelSize, type Box } from '@/services/map/labelPlacement';
 import { getScaleBar } from '@/services/map/scaleBar';
 import type { MapStore } from '@/stores/mapStore';
 import { colors, mapColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
+import { textVariants } from '@/theme/typography';
 import type { MapViewport } from '@/types/map.types';
 
 const LABEL_HEIGHT = 17;
 const LABEL_WIDTH = 100;
 // The layers button at the top, and the scale bar and longitude labels at the bottom, cover the left edge.
 const LEFT_EDGE_CLEARANCE = { top: 84, bottom: 60 };
+
+/** Where the grid's labels are, so that pin labels stay clear of them. */
+export function listGridLabelBoxes(gridLines: GridLine[], viewport: MapViewport): Box[] {
+  const bottomStrip = {
+    x: viewport.width / 2,
+    y: viewport.height,
+    width: viewport.width,
+    height: 2 * (LABEL_HEIGHT + 2),
+  };
+  const latitudeBoxes = placeGridLabels(gridLines, viewport)
+    .filter(({ axis }) => axis === 'lat')
+    .map(({ text, offset }) => {
+      const size = estimateLabelSize(text, textVariants.caption.fontSize);
+      return { ...size, x: size.width / 2, y: offset - LABEL_HEIGHT / 2 };
+    });
+  return [bottomStrip, ...latitudeBoxes];
+}
 
 interface MapScaleProps {
   store: MapStore;

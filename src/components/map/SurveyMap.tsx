@@ -20,9 +20,9 @@ import { contentColumn, floatingShadow, spacing } from '@/theme/metrics';
 import type { Coordinates } from '@/types/geo.types';
 import type { MapPin, ViewSize } from '@/types/map.types';
 
-import { MapButtons } from './MapButtons';
+import { MapButtons, listButtonBoxes } from './MapButtons';
 import { MapCanvas } from './MapCanvas';
-import { MapScale } from './MapScale';
+import { MapScale, listGridLabelBoxes } from './MapScale';
 import { SelectedSampleCard } from './SelectedSampleCard';
 
 // The grid is drawn one view beyond each edge, so that it is already there during a pan.
@@ -59,17 +59,22 @@ export function SurveyMap({
   );
   const { mapRef, ...camera } = useMapCamera(store, size, pins, focus);
   const { viewport } = camera;
-  const { overlays, markers, selectedPoint, handleTap } = useMapPins({
-    store,
-    points: visiblePins,
-    viewport,
-    moveCamera: camera.moveCamera,
-  });
   const gridLines = useMemo(
     () => buildGridLines(viewport, coordFormat, GRID_MARGIN_RATIO),
     [coordFormat, viewport],
   );
   const gridOverlay = useMemo(() => buildGridOverlay(gridLines), [gridLines]);
+  const obstacles = useMemo(
+    () => [...listButtonBoxes(viewport), ...listGridLabelBoxes(gridLines, viewport)],
+    [gridLines, viewport],
+  );
+  const { overlays, markers, selectedPoint, handleTap } = useMapPins({
+    store,
+    points: visiblePins,
+    viewport,
+    obstacles,
+    moveCamera: camera.moveCamera,
+  });
 
   // With nothing to frame, the map goes to the user.
   useFixOnce(tracker, pins.length === 0 ? projectId : null, camera.showPosition);

@@ -1,6 +1,19 @@
 import type { PositionFix } from '@/types/location.types';
+import type { SampleForm } from '@/types/sampleForm.types';
 
 import { doFixesAgree, isFixStale, pickMoreAccurateFix } from './fixRules';
+
+// A cold GPS start takes a minute or two. After much longer, the user may have left the sample.
+const MAX_FIRST_FIX_DELAY_MS = 5 * 60_000;
+
+/** Such a form is treated as resumed, so that it takes no position without a question. */
+export function isFirstFixLate(
+  { firstInput, initialFix, fixedPosition, isResumed }: SampleForm,
+  fix: PositionFix,
+): boolean {
+  if (!firstInput || initialFix || fixedPosition || isResumed) return false;
+  return fix.receivedAtMs - Date.parse(firstInput.time) > MAX_FIRST_FIX_DELAY_MS;
+}
 
 /** The form's `initialFix` after `newFix` arrives. It improves only while it is worse than the threshold. */
 export function refineInitialFix(

@@ -16,7 +16,8 @@ export interface PlacedLabel<Candidate> extends ViewSize {
   offset: ScreenPoint;
 }
 
-interface Box extends ScreenPoint, ViewSize {}
+/** `x` and `y` are its centre. */
+export interface Box extends ScreenPoint, ViewSize {}
 
 interface PlacementOptions {
   view: ViewSize;
@@ -25,6 +26,8 @@ interface PlacementOptions {
   pinRadius: number;
   pinPoints: ScreenPoint[];
   maxCount: number;
+  /** Other things that no label may overlap. */
+  obstacles?: Box[];
 }
 
 /** An upper bound in ems. A label is given this width, so it cannot spill onto another. */
@@ -61,7 +64,7 @@ export function isInsideView(
 /** Puts each label above, below, right or left of its pin, in candidate order, and drops those that fit nowhere. */
 export function placeLabels<Candidate extends LabelCandidate>(
   candidates: Candidate[],
-  { view, fontSize, pinRadius, pinPoints, maxCount }: PlacementOptions,
+  { view, fontSize, pinRadius, pinPoints, maxCount, obstacles = [] }: PlacementOptions,
 ): PlacedLabel<Candidate>[] {
   const pinBoxSize = 2 * (pinRadius + OTHER_PIN_CLEARANCE);
   const occupiedBoxes: Box[] = pinPoints.map((point) => ({
@@ -69,6 +72,7 @@ export function placeLabels<Candidate extends LabelCandidate>(
     width: pinBoxSize,
     height: pinBoxSize,
   }));
+  occupiedBoxes.push(...obstacles);
   const labels: PlacedLabel<Candidate>[] = [];
 
   for (const candidate of candidates) {

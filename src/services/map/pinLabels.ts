@@ -2,15 +2,13 @@ import type { Coordinates } from '@/types/geo.types';
 import type { MapPin, MapViewport, ScreenPoint, ViewSize } from '@/types/map.types';
 
 import type { PinGroup } from './clustering';
-import { isInsideView, placeLabels } from './labelPlacement';
+import { isInsideView, placeLabels, type Box } from './labelPlacement';
 import { isPlannedPin } from './mapPins';
 import { PIN_OUTER_RADIUS, getClusterRadius } from './overlays';
 import { measureScreenDistance, projectToScreen } from './projection';
 
 // Each label is a native view. With the grid's own labels, the map stays under 80.
 export const MAX_PIN_LABEL_COUNT = 60;
-
-const GRID_LABEL_STRIP_HEIGHT = 22;
 
 export interface PinLabel extends ViewSize {
   id: string;
@@ -25,13 +23,15 @@ interface LabelOptions {
   fontSize: number;
   areNamesVisible: boolean;
   selectedId: string | null;
+  /** The floating buttons and the grid's labels. */
+  obstacles?: Box[];
 }
 
 /** The counts of the clusters in view, then as many sample IDs as fit: the selected one first, then from the centre out. */
 export function buildPinLabels(
   groups: PinGroup<MapPin>[],
   viewport: MapViewport,
-  { fontSize, areNamesVisible, selectedId }: LabelOptions,
+  { fontSize, areNamesVisible, selectedId, obstacles }: LabelOptions,
 ): PinLabel[] {
   const viewCenter = { x: viewport.width / 2, y: viewport.height / 2 };
   const visiblePins = groups
@@ -65,7 +65,8 @@ export function buildPinLabels(
       ({ group }) => group.members.length === 1 && (areNamesVisible || group.id === selectedId),
     ),
     {
-      view: { width: viewport.width, height: viewport.height - GRID_LABEL_STRIP_HEIGHT },
+      view: viewport,
+      obstacles,
       fontSize,
       pinRadius: PIN_OUTER_RADIUS,
       pinPoints: visiblePins.map(({ point }) => point),

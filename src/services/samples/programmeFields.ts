@@ -5,18 +5,6 @@ import { cleanOptionalText, formatShortList } from '@/utils/text';
 
 import { doIntervalsOverlap, formatDepthInterval, listPrimariesAtLocation, parseDepth } from './depths';
 
-export const EMPTY_PROGRAMME_FIELDS: ProgrammeFields = {
-  collectedBy: null,
-  locationId: null,
-  depthFrom: null,
-  depthTo: null,
-  depthUnit: null,
-  qcRole: 'primary',
-  plannedId: null,
-  originalUuid: null,
-  originalSampleId: null,
-};
-
 /** An invalid depth reads as none; `getFieldError` reports it. */
 export function parseProgrammeFields({
   texts,
