@@ -6,7 +6,7 @@ import { getScenario } from '../scenario';
 import { readExifTags } from './exifTags';
 import { chooseFiles } from './fileChooser';
 
-const CAMERA_IMAGE_SIZE = { widthPx: 4000, heightPx: 3000 };
+const CAMERA_IMAGE_SIZE = { widthPx: 2400, heightPx: 1800 };
 
 let capturedPhotoCount = 0;
 

@@ -34,7 +34,7 @@ test('10. the PDF has a cover, then three sample sections with photos', async ()
   const input = await exportThreeSamples('PDF');
 
   const output = execFileSync(process.execPath, [require.resolve('./support/readPdf.mjs')], { input });
-  const [cover, ...pages] = JSON.parse(output.toString());
+  const [cover, ...pages] = JSON.parse(output.toString().trim().split('\n').at(-1));
 
   expect(cover.text).toContain('North Ridge');
   expect(pages.flatMap(({ text }) => text.match(/Bag SS-\d+/g))).toEqual(SAMPLE_IDS.map((id) => `Bag ${id}`));

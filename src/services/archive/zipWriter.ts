@@ -1,10 +1,8 @@
 import type JSZip from 'jszip';
 
 import type { ServiceContext } from '@/services/serviceContext';
-import { splitIntoChunks } from '@/utils/arrays';
 import { UserFacingError } from '@/utils/errors';
 
-import { concatBytes } from './bytes';
 import { createEventLoopYielder, yieldToEventLoop, type EventLoopYielder } from './eventLoop';
 import { writeToFile } from './fileOutput';
 
@@ -13,8 +11,8 @@ const MAX_ENTRY_COUNT = 0xffff;
 const MAX_ARCHIVE_BYTES = 0xffff_ffff;
 // Covers an entry's local header and central directory record, each of which holds its name.
 const ENTRY_OVERHEAD_BYTES = 1_024;
-// jszip emits chunks of up to 16 KiB, so one write copies at most 1 MiB.
-const CHUNKS_PER_WRITE = 64;
+// Far larger than a chunk from jszip: 16 KiB of content, or one header.
+const WRITE_BUFFER_BYTES = 1024 * 1024;
 
 export interface ZipEntry {
   name: string;
@@ -105,13 +103,23 @@ export async function writeZipArchive(
   const names = entries.map((entry) => entry.name);
   const encodeEntry = await createEntryEncoder(new Zip(), names, yieldIfDue);
 
+  // One buffer serves every write: a copy for each would double the garbage that a photo leaves.
+  const buffer = new Uint8Array(WRITE_BUFFER_BYTES);
+  let bufferedBytes = 0;
+
   await writeToFile(context.fileStorage, outputPath, async (writer) => {
+    async function flushBuffer(): Promise<void> {
+      await writer.write(buffer.subarray(0, bufferedBytes));
+      bufferedBytes = 0;
+      await yieldIfDue();
+    }
     for (const [entryIndex, entry] of entries.entries()) {
-      const chunks = await encodeEntry(await entry.readBytes());
-      for (const chunkGroup of splitIntoChunks(chunks, CHUNKS_PER_WRITE)) {
-        await writer.write(concatBytes(chunkGroup));
-        await yieldIfDue();
+      for (const chunk of await encodeEntry(await entry.readBytes())) {
+        if (bufferedBytes + chunk.length > buffer.length) await flushBuffer();
+        buffer.set(chunk, bufferedBytes);
+        bufferedBytes += chunk.length;
       }
+      await flushBuffer();
       onEntryWritten(entryIndex);
     }
   });

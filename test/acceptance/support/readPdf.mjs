@@ -12,4 +12,5 @@ for (const [index, text] of (await extractText(pdf)).text.entries()) {
   const { fnArray: operators } = await (await pdf.getPage(index + 1)).getOperatorList();
   pages.push({ text, imageCount: operators.filter((operator) => operator === OPS.paintImageXObject).length });
 }
+// PDF.js prints its own notices to standard output, so the result is the last line.
 console.log(JSON.stringify(pages));
