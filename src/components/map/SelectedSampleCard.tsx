@@ -53,6 +53,7 @@ export function SelectedSampleCard({
           <View style={styles.labels}>
             <Row>
               <SampleTitle sample={sample} />
+              <Icon name="chevron-right" />
             </Row>
             {sample.description !== '' && (
               <AppText variant="secondary" numberOfLines={1}>
