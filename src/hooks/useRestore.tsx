@@ -24,7 +24,9 @@ export function useRestore(onRestored: (projectId: string) => void): () => void 
     ));
     const project =
       choice &&
-      (await runJob('Restoring…', () => applyRestore(services, staged, choice), { isCancellable: false }));
+      (await runJob('Restoring…', ({ onProgress }) => applyRestore(services, staged, choice, onProgress), {
+        isCancellable: false,
+      }));
     if (!project) return;
     showToast('Backup restored');
     onRestored(project.id);

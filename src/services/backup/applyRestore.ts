@@ -1,5 +1,7 @@
 import { createEventLoopYielder } from '@/services/archive/eventLoop';
-import { deletePhotoFiles } from '@/services/photos/photoFiles';
+import { writeBytes } from '@/services/archive/fileOutput';
+import type { JobControl } from '@/services/jobs';
+import { deletePhotoFiles, writeThumbnail } from '@/services/photos/photoFiles';
 import type { ServiceContext } from '@/services/serviceContext';
 import { detectFullStorage } from '@/services/storage/storageErrors';
 import { getPhotoPath, getThumbnailPath } from '@/services/storage/storagePaths';
@@ -8,7 +10,7 @@ import type { Photo } from '@/types/photo.types';
 import type { Project } from '@/types/project.types';
 import type { SurveyChanges } from '@/types/repository.types';
 import type { Sample } from '@/types/sample.types';
-import { UserFacingError } from '@/utils/errors';
+import { UserFacingError, logError } from '@/utils/errors';
 
 import type { BackupManifest } from './backupFormat';
 import { rebaseEditDrafts } from './rebaseDrafts';
@@ -129,15 +131,28 @@ function buildSeparateSteps({ device }: ServiceContext, manifest: BackupManifest
   };
 }
 
+/** A photo that cannot be decoded must not block the restore, so its own bytes become its thumbnail. */
+async function restoreThumbnail(context: ServiceContext, photoPath: string): Promise<void> {
+  const { fileStorage } = context;
+  try {
+    await writeThumbnail(context, photoPath);
+  } catch (error) {
+    logError(`writeThumbnail(${photoPath})`, error);
+    await writeBytes(fileStorage, getThumbnailPath(photoPath), await fileStorage.readFile(photoPath));
+  }
+}
+
 async function moveStagedFiles(
-  { fileStorage }: ServiceContext,
+  context: ServiceContext,
   directory: string,
   moves: FileMove[],
+  onProgress?: JobControl['onProgress'],
 ): Promise<void> {
   const yieldIfDue = createEventLoopYielder();
-  for (const { entryName, photoPath } of moves) {
-    await fileStorage.moveFile(`${directory}/${entryName}`, photoPath);
-    await fileStorage.moveFile(`${directory}/${getThumbnailPath(entryName)}`, getThumbnailPath(photoPath));
+  for (const [index, { entryName, photoPath }] of moves.entries()) {
+    await context.fileStorage.moveFile(`${directory}/${entryName}`, photoPath);
+    await restoreThumbnail(context, photoPath);
+    onProgress?.((index + 1) / moves.length);
     await yieldIfDue();
   }
 }
@@ -147,6 +162,7 @@ export function applyRestore(
   context: ServiceContext,
   staged: StagedBackup,
   choice: RestoreChoice,
+  onProgress?: JobControl['onProgress'],
 ): Promise<Project> {
   return context.runExclusive(async () => {
     const { project, records, newFiles, repairedFiles } =
@@ -155,7 +171,7 @@ export function applyRestore(
         : buildSeparateSteps(context, staged.manifest);
     try {
       await detectFullStorage(context.fileStorage, () =>
-        moveStagedFiles(context, staged.directory, [...newFiles, ...repairedFiles]),
+        moveStagedFiles(context, staged.directory, [...newFiles, ...repairedFiles], onProgress),
       );
       await context.commitChanges({ save: { ...records, projects: [project] } });
     } catch (error) {

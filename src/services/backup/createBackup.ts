@@ -4,15 +4,11 @@ import { createEventLoopYielder } from '@/services/archive/eventLoop';
 import type { ZipEntry } from '@/services/archive/zipWriter';
 import { buildProjectFileStem } from '@/services/export/fileNames';
 import { throwIfCancelled, type JobControl } from '@/services/jobs';
-import { writeThumbnail } from '@/services/photos/photoFiles';
 import type { ServiceContext } from '@/services/serviceContext';
 import { requireRecord } from '@/services/storage/requireRecord';
-import { StorageFullError, detectFullStorage } from '@/services/storage/storageErrors';
-import { getThumbnailPath, listPhotoFilePaths } from '@/services/storage/storagePaths';
 import type { Photo } from '@/types/photo.types';
 import type { Sample } from '@/types/sample.types';
 import { groupByKey } from '@/utils/arrays';
-import { logError } from '@/utils/errors';
 
 import {
   BACKUP_FORMAT,
@@ -25,7 +21,7 @@ import {
 
 // Generous allowances for splitting into parts. They also keep a part under zip's limit of 65,535 entries.
 const SAMPLE_RECORD_BYTES = 2_000;
-const THUMBNAIL_BYTES = 100_000;
+const PHOTO_OVERHEAD_BYTES = 40_000;
 const CHECKSUM_LINE_BYTES = 100;
 
 export interface Backup {
@@ -36,20 +32,7 @@ export interface Backup {
   sampleIdsWithMissingPhotos: string[];
 }
 
-/** Makes a missing thumbnail again. False when that fails, so that one corrupt photo cannot block every backup. */
-async function ensureThumbnail(context: ServiceContext, photoPath: string): Promise<boolean> {
-  if (await context.fileStorage.getFileSize(getThumbnailPath(photoPath))) return true;
-  try {
-    await detectFullStorage(context.fileStorage, () => writeThumbnail(context, photoPath));
-    return true;
-  } catch (error) {
-    if (error instanceof StorageFullError) throw error;
-    logError(`writeThumbnail(${photoPath})`, error);
-    return false;
-  }
-}
-
-/** The photos that have a file and a thumbnail. */
+/** The photos whose files exist. */
 async function listIntactPhotos(
   context: ServiceContext,
   photos: Photo[],
@@ -60,8 +43,7 @@ async function listIntactPhotos(
   for (const photo of photos) {
     throwIfCancelled(signal);
     await yieldIfDue();
-    if (!(await context.fileStorage.getFileSize(photo.fileUri))) continue;
-    if (await ensureThumbnail(context, photo.fileUri)) intactPhotos.push(photo);
+    if (await context.fileStorage.getFileSize(photo.fileUri)) intactPhotos.push(photo);
   }
   return intactPhotos;
 }
@@ -86,12 +68,8 @@ function buildBackupEntries({ fileStorage }: ServiceContext, manifest: BackupMan
   const manifestBytes = encodeUtf8(JSON.stringify(manifest));
   const entries = [
     buildCheckedEntry(MANIFEST_NAME, manifestBytes.length, async () => manifestBytes),
-    ...manifest.photos.flatMap((photo) =>
-      listPhotoFilePaths(photo.fileUri).map((path) =>
-        buildCheckedEntry(path, path === photo.fileUri ? photo.sizeBytes : THUMBNAIL_BYTES, () =>
-          fileStorage.readFile(path),
-        ),
-      ),
+    ...manifest.photos.map(({ fileUri, sizeBytes }) =>
+      buildCheckedEntry(fileUri, sizeBytes, () => fileStorage.readFile(fileUri)),
     ),
   ];
   const readChecksums = async (): Promise<Uint8Array> => encodeUtf8(JSON.stringify(checksums));
@@ -126,7 +104,10 @@ export async function createBackup(
     items: samples,
     maxPartBytes,
     getSizeBytes: (sample) =>
-      getPhotos(sample).reduce((sum, photo) => sum + photo.sizeBytes + THUMBNAIL_BYTES, SAMPLE_RECORD_BYTES),
+      getPhotos(sample).reduce(
+        (sum, photo) => sum + photo.sizeBytes + PHOTO_OVERHEAD_BYTES,
+        SAMPLE_RECORD_BYTES,
+      ),
     buildEntries: (partSamples, partNumber, partCount) =>
       buildBackupEntries(context, {
         format: BACKUP_FORMAT,

@@ -4,7 +4,7 @@ import type { JobControl } from '@/services/jobs';
 import type { ServiceContext } from '@/services/serviceContext';
 import { readFromFile } from '@/services/storage/fileInput';
 import { detectFullStorage, requireFreeSpace } from '@/services/storage/storageErrors';
-import { getTemporaryPath, listPhotoFilePaths } from '@/services/storage/storagePaths';
+import { getTemporaryPath } from '@/services/storage/storagePaths';
 
 import { BackupRefusedError } from './backupErrors';
 import { CHECKSUMS_NAME, MANIFEST_NAME, computeChecksum, type BackupManifest } from './backupFormat';
@@ -13,8 +13,7 @@ import type { StagedBackup } from './restorePlan';
 
 const MAX_ENTRY_BYTES = 200_000_000;
 // A backup that was unzipped and zipped again on a computer gains a top directory and system files.
-const BACKUP_ENTRY_PATTERN =
-  /^(?:[^/]+\/)?(project\.json|checksums\.json|photos\/[\da-f-]{36}(?:\.thumb)?\.jpg)$/i;
+const BACKUP_ENTRY_PATTERN = /^(?:[^/]+\/)?(project\.json|checksums\.json|photos\/[\da-f-]{36}\.jpg)$/i;
 const IGNORED_ENTRY_PATTERN = /\/$|^__MACOSX\/|(^|\/)(\.DS_Store|Thumbs\.db|desktop\.ini)$/;
 const UNSAFE_ENTRY_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
@@ -40,7 +39,7 @@ function verifyBackup({ manifest, expectedChecksums, actualChecksums }: Unpacked
     actualChecksums.has(name) && actualChecksums.get(name) === expectedChecksums?.[name];
   if (!isIntact(MANIFEST_NAME))
     throw new BackupRefusedError('damaged', { detail: 'Its list of samples has been altered.' });
-  const damagedPhoto = manifest.photos.find((photo) => !listPhotoFilePaths(photo.fileUri).every(isIntact));
+  const damagedPhoto = manifest.photos.find((photo) => !isIntact(photo.fileUri));
   if (damagedPhoto) {
     const sample = manifest.samples.find(({ id }) => id === damagedPhoto.sampleId);
     throw new BackupRefusedError('damaged', {
