@@ -11,7 +11,7 @@ export const PDF_RENDER_TIMEOUT_MS = 300_000;
 /** The document crosses to the print engine as one string, which is copied several times on the way. */
 export const MAX_HTML_BYTES = 25_000_000;
 
-const A4_LAYOUT: PdfPageLayout = { widthPt: 595, heightPt: 842, marginPt: 42 };
+export const A4_LAYOUT: PdfPageLayout = { widthPt: 595, heightPt: 842, marginPt: 42 };
 const LETTER_LAYOUT: PdfPageLayout = { widthPt: 612, heightPt: 792, marginPt: 42 };
 // The regions whose paper size in Unicode CLDR is US Letter.
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');

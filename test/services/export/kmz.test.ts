@@ -40,10 +40,10 @@ test('puts one placemark per sample, oldest first, in one folder named after the
   await fixture.insertSample({ sampleId: 'B', capturedAt: '2026-03-01T03:00:00.000Z' });
   await fixture.insertSample({ sampleId: 'A', capturedAt: '2026-03-01T02:00:00.000Z' });
 
-  const folderElements = findElements((await exportKmz(fixture)).kml, 'Folder');
+  const elements = findElements((await exportKmz(fixture)).kml, 'Folder');
 
-  expect(folderElements).toHaveLength(1);
-  expect(findElements(folderElements[0], 'name').map((name) => name.textContent)).toEqual([
+  expect(elements).toHaveLength(1);
+  expect(findElements(elements[0], 'name').map((name) => name.textContent)).toEqual([
     'North Ridge',
     'A',
     'B',
