@@ -6,11 +6,13 @@ import { wrapLongitude } from '@/utils/geometry';
 
 import { getPointBounds, getViewBounds, isWithinBounds } from './projection';
 
-// Pins merge only when they would touch, unless that leaves more clusters in view than can carry a count.
-const TIGHT_RADIUS = 20;
+// Pins merge only when they would touch. Clusters are larger than pins, so a view with several takes a wider radius.
+const TIGHT_LEVELS = [
+  { radius: 20, maxClusterCount: 3 },
+  { radius: 34, maxClusterCount: 30 },
+];
 const WIDE_RADIUS = 60;
-const MAX_TIGHT_CLUSTER_COUNT = 30;
-// No view has room for this many separate pins, so the tight radius is not tried.
+// No view has room for this many separate pins, so the tight levels are not tried.
 const MAX_TIGHT_POINT_COUNT = 3000;
 // Pins are drawn this far beyond the view, so that a pan does not uncover an empty map.
 const VIEW_MARGIN_RATIO = 0.5;
@@ -67,13 +69,15 @@ export function groupPins<Point extends IdentifiedPoint>(
 ): PinGroup<Point>[] {
   const drawnBounds = getViewBounds(viewport, VIEW_MARGIN_RATIO);
   const nearbyPoints = points.filter((point) => isWithinBounds(point, drawnBounds));
-  if (nearbyPoints.length <= MAX_TIGHT_POINT_COUNT) {
-    const groups = clusterPoints(nearbyPoints, viewport.zoom, TIGHT_RADIUS);
-    const viewBounds = getViewBounds(viewport);
+  const viewBounds = getViewBounds(viewport);
+  for (const { radius, maxClusterCount } of nearbyPoints.length <= MAX_TIGHT_POINT_COUNT
+    ? TIGHT_LEVELS
+    : []) {
+    const groups = clusterPoints(nearbyPoints, viewport.zoom, radius);
     const visibleClusters = groups.filter(
       (group) => group.members.length > 1 && isWithinBounds(group, viewBounds),
     );
-    if (visibleClusters.length <= MAX_TIGHT_CLUSTER_COUNT) return groups;
+    if (visibleClusters.length <= maxClusterCount) return groups;
   }
   return clusterPoints(nearbyPoints, viewport.zoom, WIDE_RADIUS);
 }

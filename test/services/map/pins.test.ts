@@ -69,6 +69,21 @@ describe('with 10,000 samples', () => {
   });
 });
 
+test('the clusters along a dense line do not cover each other', () => {
+  const viewport = buildViewport(13);
+  const groups = groupPins(
+    Array.from({ length: 60 }, (_, index) => buildPoint(index, (index - 30) * 40, 0)),
+    viewport,
+  );
+
+  const positions = groups
+    .filter(({ members }) => members.length > 1)
+    .map((group) => projectToScreen(viewport, group).x)
+    .sort((a, b) => a - b);
+
+  expect(Math.min(...positions.slice(1).map((x, index) => x - positions[index]))).toBeGreaterThanOrEqual(28);
+});
+
 test('the label of a QC sample names its role', () => {
   const viewport = buildViewport(17);
   const groups = groupPins(
