@@ -48,7 +48,7 @@ export function RecoveredPhotosNotice(): ReactElement | null {
       <NoticeCard
         icon="photo-library"
         title={`${photoCountText} recovered`}
-        message="Their sample records are no longer on this phone. Share them out to keep them."
+        message="The sample records are no longer on this phone. Share the photos out to keep them."
         actions={[
           { label: 'Delete', onPress: () => runAction('The photos could not be deleted', confirmDeletion) },
           { label: 'Share', onPress: () => runAction('The photos could not be packed', sharePhotos) },

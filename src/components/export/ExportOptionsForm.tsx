@@ -35,7 +35,7 @@ export function ExportOptionsForm({
   const { photoSupport } = FORMAT_DEFINITIONS[format];
   const isRangeInvalid = plan.refusal === 'invalidRange';
   return (
-    <View collapsable={false} aria-busy={isDisabled} style={[styles.form, isDisabled && styles.disabled]}>
+    <View collapsable={false} aria-disabled={isDisabled} style={[styles.form, isDisabled && styles.disabled]}>
       <FormatCards value={format} onChange={(value) => onChange({ format: value })} />
       {photoSupport !== 'none' && (
         <Card>

@@ -80,7 +80,11 @@ function JobRow({
 export function RecentExports({ jobs, ...rowProps }: RecentExportsProps): ReactElement | null {
   if (jobs.length === 0) return null;
   return (
-    <View collapsable={false} style={[styles.list, rowProps.isDisabled && styles.disabled]}>
+    <View
+      collapsable={false}
+      aria-disabled={rowProps.isDisabled}
+      style={[styles.list, rowProps.isDisabled && styles.disabled]}
+    >
       <AppText variant="label" role="heading">
         Recent exports
       </AppText>

@@ -1,5 +1,6 @@
 import { BACKUP_TOURS } from './backupTours';
 import { CAPTURE_TOURS } from './captureTours';
+import { FAULT_TOURS } from './faultTours';
 import { IMPORT_TOURS } from './importTours';
 import { LIMIT_TOURS } from './limitTours';
 import { MAP_TOURS } from './mapTours';
@@ -19,4 +20,5 @@ export const TOURS = [
   ...PLAN_TOURS,
   ...SITE_MAP_TOURS,
   ...LIMIT_TOURS,
+  ...FAULT_TOURS,
 ];
