@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useDialogs } from '@/hooks/useDialogs';
@@ -7,7 +6,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 
 import { Banner } from './Banner';
 import { Button } from './Button';
-import { Row } from './Row';
+import { ButtonRow } from './ButtonRow';
 
 interface FileActionsProps {
   path: string;
@@ -42,14 +41,13 @@ export function FileActions({
   return (
     <>
       {errorMessage !== null && <Banner severity="error" message={errorMessage} />}
-      <Row style={styles.row}>
+      <ButtonRow>
         {saveToDevice && (
           <Button
             variant="secondary"
             label="Save to device"
             isDisabled={isSubmitting}
             onPress={() => submit(saveCopy)}
-            style={styles.action}
           />
         )}
         <Button
@@ -57,14 +55,8 @@ export function FileActions({
           label={shareLabel}
           isBusy={isSubmitting}
           onPress={() => submit(openShareSheet)}
-          style={styles.action}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap' },
-  action: { flexGrow: 1 },
-});

@@ -1,9 +1,9 @@
 import { writeArchiveParts, type ArchiveFile } from '@/services/archive/archiveParts';
 import { encodeUtf8 } from '@/services/archive/bytes';
-import { createEventLoopYielder } from '@/services/archive/eventLoop';
 import type { ZipEntry } from '@/services/archive/zipWriter';
 import { buildProjectFileStem } from '@/services/export/fileNames';
-import { throwIfCancelled, type JobControl } from '@/services/jobs';
+import type { JobControl } from '@/services/jobs';
+import { partitionPhotosByFile } from '@/services/photos/photoFiles';
 import type { ServiceContext } from '@/services/serviceContext';
 import { requireRecord } from '@/services/storage/requireRecord';
 import type { Photo } from '@/types/photo.types';
@@ -30,22 +30,6 @@ export interface Backup {
   sampleCount: number;
   photoCount: number;
   sampleIdsWithMissingPhotos: string[];
-}
-
-/** The photos whose files exist. */
-async function listIntactPhotos(
-  context: ServiceContext,
-  photos: Photo[],
-  signal: AbortSignal,
-): Promise<Photo[]> {
-  const yieldIfDue = createEventLoopYielder();
-  const intactPhotos: Photo[] = [];
-  for (const photo of photos) {
-    throwIfCancelled(signal);
-    await yieldIfDue();
-    if (await context.fileStorage.getFileSize(photo.fileUri)) intactPhotos.push(photo);
-  }
-  return intactPhotos;
 }
 
 /** The checksums come last, so that each file is read only once. */
@@ -94,8 +78,12 @@ export async function createBackup(
       context.repository.listPlannedPoints(projectId),
     ]),
   );
-  const intactPhotos = await listIntactPhotos(context, storedPhotos, control.signal);
-  const storedPhotosBySample = groupByKey(storedPhotos, (photo) => photo.sampleId);
+  const { intactPhotos, photosWithoutFiles } = await partitionPhotosByFile(
+    context,
+    storedPhotos,
+    control.signal,
+  );
+  const incompleteSampleUuids = new Set(photosWithoutFiles.map((photo) => photo.sampleId));
   const intactPhotosBySample = groupByKey(intactPhotos, (photo) => photo.sampleId);
   const getPhotos = (sample: Sample): Photo[] => intactPhotosBySample.get(sample.id) ?? [];
 
@@ -128,7 +116,7 @@ export async function createBackup(
     sampleCount: samples.length,
     photoCount: intactPhotos.length,
     sampleIdsWithMissingPhotos: samples
-      .filter((sample) => getPhotos(sample).length < (storedPhotosBySample.get(sample.id)?.length ?? 0))
+      .filter((sample) => incompleteSampleUuids.has(sample.id))
       .map((sample) => sample.sampleId),
   };
 }

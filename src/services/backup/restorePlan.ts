@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { createEventLoopYielder } from '@/services/archive/eventLoop';
+import { partitionPhotosByFile } from '@/services/photos/photoFiles';
 import type { ServiceContext } from '@/services/serviceContext';
 import type { Photo } from '@/types/photo.types';
 import type { PlannedPoint } from '@/types/plan.types';
@@ -55,16 +55,6 @@ function areVersionsEqual({ stored, backup }: SampleConflict): boolean {
   );
 }
 
-async function listPhotosWithoutFiles({ fileStorage }: ServiceContext, photos: Photo[]): Promise<Photo[]> {
-  const yieldIfDue = createEventLoopYielder();
-  const photosWithoutFiles: Photo[] = [];
-  for (const photo of photos) {
-    if (!(await fileStorage.getFileSize(photo.fileUri))) photosWithoutFiles.push(photo);
-    await yieldIfDue();
-  }
-  return photosWithoutFiles;
-}
-
 /** Matches the backup's records with the stored ones by UUID. */
 export async function planRestore(context: ServiceContext, { manifest }: StagedBackup): Promise<RestorePlan> {
   const { repository } = context;
@@ -94,7 +84,7 @@ export async function planRestore(context: ServiceContext, { manifest }: StagedB
     storedSamplesByKey: new Map(storedSamples.map((sample) => [normalizeKey(sample.sampleId), sample])),
     newSamples: manifest.samples.filter((sample) => !storedSamplesById.has(sample.id)),
     newPhotos: manifest.photos.filter((photo) => !storedPhotosById.has(photo.id)),
-    repairedPhotos: await listPhotosWithoutFiles(context, sharedPhotos),
+    repairedPhotos: (await partitionPhotosByFile(context, sharedPhotos)).photosWithoutFiles,
     conflicts: versionPairs.filter((pair) => !areVersionsEqual(pair)),
     newPlannedPoints: manifest.plannedPoints.filter((point) => !plannedKeys.has(normalizeKey(point.pointId))),
   };

@@ -12,15 +12,15 @@ const SCALE_BAR_HEIGHT = 5;
 // From the centre of a line of text down to its baseline, in ems.
 const BASELINE_OFFSET_EM = 0.35;
 
-function formatLength(length: number): string {
+function formatSvgNumber(length: number): string {
   return length.toFixed(1);
 }
 
 function renderGridLine({ axis, offset }: GridLabel): string {
   const path =
     axis === 'lat'
-      ? `M0 ${formatLength(offset)}H${PLAN_SIZE.width}`
-      : `M${formatLength(offset)} 0V${PLAN_SIZE.height}`;
+      ? `M0 ${formatSvgNumber(offset)}H${PLAN_SIZE.width}`
+      : `M${formatSvgNumber(offset)} 0V${PLAN_SIZE.height}`;
   return `<path d="${path}"/>`;
 }
 
@@ -31,19 +31,19 @@ function renderGridLabel({ axis, text, offset }: GridLabel): string {
   if (offset < halfWidth || offset > edgeLength - halfWidth) return '';
   const transform =
     axis === 'lat'
-      ? `translate(-5 ${formatLength(offset)}) rotate(-90)`
-      : `translate(${formatLength(offset)} ${PLAN_SIZE.height + 12})`;
+      ? `translate(-5 ${formatSvgNumber(offset)}) rotate(-90)`
+      : `translate(${formatSvgNumber(offset)} ${PLAN_SIZE.height + 12})`;
   return `<text transform="${transform}">${text}</text>`;
 }
 
 /** Draws in reverse order, so that the pin on top at a shared location is the one that its label names. */
 function renderPins({ pins, pinRadius }: SitePlanLayout): string {
-  const radius = formatLength(pinRadius);
+  const radius = formatSvgNumber(pinRadius);
   const circles = pins.map(
     ({ point, type }) =>
-      `<circle cx="${formatLength(point.x)}" cy="${formatLength(point.y)}" r="${radius}" fill="${sampleTypeColors[type]}"/>`,
+      `<circle cx="${formatSvgNumber(point.x)}" cy="${formatSvgNumber(point.y)}" r="${radius}" fill="${sampleTypeColors[type]}"/>`,
   );
-  return `<g stroke="${colors.surface}" stroke-width="${formatLength(pinRadius / 5)}">${circles.reverse().join('')}</g>`;
+  return `<g stroke="${colors.surface}" stroke-width="${formatSvgNumber(pinRadius / 5)}">${circles.reverse().join('')}</g>`;
 }
 
 /** A label's box is wider than its text, so text beside a pin is anchored at the pin's edge. */
@@ -52,14 +52,14 @@ function renderPinLabel({ candidate, offset }: SitePlanLayout['labels'][number],
   const anchor = ['end', 'middle', 'start'][side + 1];
   const x = candidate.point.x + side * (pinRadius + 3);
   const y = candidate.point.y + offset.y + BASELINE_OFFSET_EM * LABEL_FONT_SIZE;
-  return `<text x="${formatLength(x)}" y="${formatLength(y)}" text-anchor="${anchor}">${escapeXml(candidate.text)}</text>`;
+  return `<text x="${formatSvgNumber(x)}" y="${formatSvgNumber(y)}" text-anchor="${anchor}">${escapeXml(candidate.text)}</text>`;
 }
 
 function renderScaleBar({ width, label }: SitePlanLayout['scaleBar']): string {
   return `<g class="scale-bar" transform="translate(0 ${PLAN_SIZE.height + 25})">
-<rect width="${formatLength(width)}" height="${SCALE_BAR_HEIGHT}" fill="none" stroke="${colors.text}"/>
-<rect width="${formatLength(width / 2)}" height="${SCALE_BAR_HEIGHT}"/>
-<text y="17" text-anchor="middle">0</text><text x="${formatLength(width)}" y="17" text-anchor="middle">${label}</text>
+<rect width="${formatSvgNumber(width)}" height="${SCALE_BAR_HEIGHT}" fill="none" stroke="${colors.text}"/>
+<rect width="${formatSvgNumber(width / 2)}" height="${SCALE_BAR_HEIGHT}"/>
+<text y="17" text-anchor="middle">0</text><text x="${formatSvgNumber(width)}" y="17" text-anchor="middle">${label}</text>
 </g>`;
 }
 

@@ -1,11 +1,12 @@
 import { createEventLoopYielder } from '@/services/archive/eventLoop';
+import { throwIfCancelled } from '@/services/jobs';
 import type { ServiceContext } from '@/services/serviceContext';
 import { detectFullStorage } from '@/services/storage/storageErrors';
 import { getPhotoPath, getThumbnailPath, listPhotoFilePaths } from '@/services/storage/storagePaths';
-import type { PickedPhoto } from '@/types/photo.types';
+import { deleteUnusedFile } from '@/services/storage/unusedFile';
+import type { Photo, PickedPhoto } from '@/types/photo.types';
 import type { FormPhoto } from '@/types/sampleForm.types';
 import type { PhotoQuality } from '@/types/settings.types';
-import { logError } from '@/utils/errors';
 import { getDeviceOffsetMinutes } from '@/utils/localTime';
 
 import { readExifCoordinates, readExifTime } from './exifReader';
@@ -18,16 +19,31 @@ const PHOTO_ENCODINGS = {
 };
 const THUMBNAIL_ENCODING = { maxEdgePx: 480, quality: 0.7 };
 
-/**
- * Deletes photos and their thumbnails once no row refers to them. A failure is logged and not thrown:
- * the user's change is already committed, and an unreferenced file loses no data.
- */
+/** Deletes photos and their thumbnails once no row refers to them. */
 export async function deletePhotoFiles({ fileStorage }: ServiceContext, photoPaths: string[]): Promise<void> {
   const yieldIfDue = createEventLoopYielder();
   for (const path of photoPaths.flatMap(listPhotoFilePaths)) {
     await yieldIfDue();
-    await fileStorage.deleteFile(path).catch((error: unknown) => logError(`deleteFile(${path})`, error));
+    await deleteUnusedFile(fileStorage, path);
   }
+}
+
+/** Splits `photos` by whether their files exist and are not empty. */
+export async function partitionPhotosByFile(
+  { fileStorage }: ServiceContext,
+  photos: Photo[],
+  signal?: AbortSignal,
+): Promise<{ intactPhotos: Photo[]; photosWithoutFiles: Photo[] }> {
+  const yieldIfDue = createEventLoopYielder();
+  const intactPhotos: Photo[] = [];
+  const photosWithoutFiles: Photo[] = [];
+  for (const photo of photos) {
+    if (signal) throwIfCancelled(signal);
+    if (await fileStorage.getFileSize(photo.fileUri)) intactPhotos.push(photo);
+    else photosWithoutFiles.push(photo);
+    await yieldIfDue();
+  }
+  return { intactPhotos, photosWithoutFiles };
 }
 
 export async function writeThumbnail(context: ServiceContext, photoPath: string): Promise<void> {

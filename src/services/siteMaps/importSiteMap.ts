@@ -1,13 +1,13 @@
 import type { ServiceContext } from '@/services/serviceContext';
 import { readFromFile, readPickedDocument } from '@/services/storage/fileInput';
 import { SITE_MAP_DIRECTORY } from '@/services/storage/storagePaths';
+import { deleteUnusedFile } from '@/services/storage/unusedFile';
 import type { PickedDocument } from '@/types/platform.types';
 import type { SiteMap } from '@/types/siteMap.types';
 import { cleanText } from '@/utils/text';
 
 import { inspectMbtiles } from './inspectMbtiles';
 import { inspectPmtiles } from './inspectPmtiles';
-import { discardSiteMapFile } from './siteMaps';
 import { TileFileError } from './tileFileErrors';
 import { readTileFileFormat } from './tileFileFormat';
 
@@ -40,7 +40,7 @@ export function importSiteMap(context: ServiceContext, pickedDocument: PickedDoc
         await fileStorage.moveFile(copyPath, siteMap.fileUri);
         await context.commitChanges({ save: { siteMaps: [siteMap] } });
       } catch (error) {
-        await discardSiteMapFile(fileStorage, siteMap.fileUri);
+        await deleteUnusedFile(fileStorage, siteMap.fileUri);
         throw error;
       }
     });

@@ -1,6 +1,6 @@
 import type { ServiceContext } from '@/services/serviceContext';
 import { readFromFile } from '@/services/storage/fileInput';
-import type { FileStorage } from '@/types/fileStorage.types';
+import { deleteUnusedFile } from '@/services/storage/unusedFile';
 import type { SiteMap } from '@/types/siteMap.types';
 import { logError } from '@/utils/errors';
 
@@ -36,12 +36,7 @@ export async function listSiteMaps(context: ServiceContext): Promise<SiteMapEntr
   );
 }
 
-/** For a file that no row refers to. A failure is only logged, because the clean-up at the next launch retries. */
-export async function discardSiteMapFile(fileStorage: FileStorage, path: string): Promise<void> {
-  await fileStorage.deleteFile(path).catch((error: unknown) => logError(`deleteFile(${path})`, error));
-}
-
 export async function deleteSiteMap(context: ServiceContext, { id, fileUri }: SiteMap): Promise<void> {
   await context.commitChanges({ remove: { siteMaps: [id] } });
-  await discardSiteMapFile(context.fileStorage, fileUri);
+  await deleteUnusedFile(context.fileStorage, fileUri);
 }

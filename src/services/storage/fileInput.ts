@@ -1,10 +1,10 @@
 import type { ServiceContext } from '@/services/serviceContext';
 import type { FileReader, FileStorage } from '@/types/fileStorage.types';
 import type { PickedDocument } from '@/types/platform.types';
-import { logError } from '@/utils/errors';
 
 import { detectFullStorage, requireFreeSpace } from './storageErrors';
 import { getTemporaryPath } from './storagePaths';
+import { deleteUnusedFile } from './unusedFile';
 
 /** Opens `path`, runs `readContent` and closes the file, also after a failure. */
 export async function readFromFile<Result>(
@@ -32,6 +32,6 @@ export async function readPickedDocument<Result>(
     await detectFullStorage(fileStorage, () => pickedDocument.copyTo(path));
     return await readCopy(path);
   } finally {
-    await fileStorage.deleteFile(path).catch((error: unknown) => logError(`deleteFile(${path})`, error));
+    await deleteUnusedFile(fileStorage, path);
   }
 }
